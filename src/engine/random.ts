@@ -1,0 +1,13 @@
+/** Gives numbers from 0 up to, but not including, 1. */
+export type Random = () => number;
+
+/** Mulberry32. `Math.random` takes no seed, and the same seed must give the same grid. */
+export function seededRandom(seed: number): Random {
+  let state = seed;
+  return () => {
+    state = (state + 0x6d2b79f5) | 0;
+    let bits = Math.imul(state ^ (state >>> 15), state | 1);
+    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
+    return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
+  };
+}
