@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #0b0318;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script>
+      // An error before the app starts, such as a mistyped store script, would leave a blank page.
+      addEventListener('error', ({ message }) => {
+        const root = document.getElementById('root');
+        if (!root.hasChildNodes()) root.innerText = message;
+      });
+    </script>
+  </body>
+</html>

@@ -1,0 +1,1 @@
+module.exports = { PRINT_ROUTE: '/__dev/pdf', PDF_WORKER_ROUTE: '/__dev/pdf.worker.mjs' };
