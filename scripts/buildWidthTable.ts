@@ -1,8 +1,8 @@
 // Rebuilds the table that the page measures text with. Run it after upgrading Inter.
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 const OUTPUT = path.join(__dirname, '../src/page/text/interMetrics.generated.ts');
 const FONT_FILES = {
@@ -25,7 +25,7 @@ const listOf = (rows: unknown[]) =>
   `[\n${rows.map((row) => `      ${JSON.stringify(row)},\n`).join('')}    ]`;
 
 const weights = Object.entries(FONT_FILES).map(([weight, file]) => {
-  const font = openSync(file) as Font;
+  const font = create(readFileSync(file)) as Font;
   return `  ${weight}: {
     unitsPerEm: ${font.unitsPerEm},
     advanceRuns: ${listOf(advanceRuns(font))},
