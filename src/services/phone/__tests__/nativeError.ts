@@ -1,0 +1,1 @@
+export const nativeError = (code, message = code) => Object.assign(new Error(message), { code });
