@@ -1,0 +1,2 @@
+/** "1 word", "2 words". */
+export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
