@@ -1,0 +1,1 @@
+export const timestamp = () => new Date().toISOString();
