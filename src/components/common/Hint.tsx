@@ -1,0 +1,9 @@
+import { Text } from './Text';
+
+export function Hint({ children }: { children: string }) {
+  return (
+    <Text variant="small" color="muted" centred>
+      {children}
+    </Text>
+  );
+}

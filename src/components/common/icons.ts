@@ -1,0 +1,26 @@
+// One import per icon, so that only these are bundled.
+export type { LucideIcon as Icon } from 'lucide-react-native';
+export { default as Ban } from 'lucide-react-native/icons/ban';
+export { default as Check } from 'lucide-react-native/icons/check';
+export { default as ChevronLeft } from 'lucide-react-native/icons/chevron-left';
+export { default as ChevronRight } from 'lucide-react-native/icons/chevron-right';
+export { default as CircleAlert } from 'lucide-react-native/icons/circle-alert';
+export { default as CircleCheck } from 'lucide-react-native/icons/circle-check';
+export { default as Clock } from 'lucide-react-native/icons/clock';
+export { default as FileX } from 'lucide-react-native/icons/file-x';
+export { default as FolderDown } from 'lucide-react-native/icons/folder-down';
+export { default as GripVertical } from 'lucide-react-native/icons/grip-vertical';
+export { default as InfinitySign } from 'lucide-react-native/icons/infinity';
+export { default as Info } from 'lucide-react-native/icons/info';
+export { default as Lock } from 'lucide-react-native/icons/lock';
+export { default as LockOpen } from 'lucide-react-native/icons/lock-open';
+export { default as Pencil } from 'lucide-react-native/icons/pencil';
+export { default as Plus } from 'lucide-react-native/icons/plus';
+export { default as Printer } from 'lucide-react-native/icons/printer';
+export { default as Settings } from 'lucide-react-native/icons/settings';
+export { default as Share } from 'lucide-react-native/icons/share';
+export { default as ShieldCheck } from 'lucide-react-native/icons/shield-check';
+export { default as Shuffle } from 'lucide-react-native/icons/shuffle';
+export { default as Trash } from 'lucide-react-native/icons/trash-2';
+export { default as WifiOff } from 'lucide-react-native/icons/wifi-off';
+export { default as X } from 'lucide-react-native/icons/x';
