@@ -1,8 +1,12 @@
 // Rebuilds the table that the page measures text with. Run it after upgrading Inter.
+// It shapes every pair of characters, which takes a minute or two.
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { create, type Font } from 'fontkit';
+
+import type { FontMetrics } from '@/page/text/font';
 
 const OUTPUT = path.join(__dirname, '../src/page/text/interMetrics.generated.ts');
 const FONT_FILES = {
@@ -10,15 +14,43 @@ const FONT_FILES = {
   semibold: require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
 };
 
-function advanceRuns(font: Font) {
-  const runs: [first: number, advances: number[]][] = [];
-  for (const codePoint of font.characterSet) {
+/** Inter has a few of these, but a web view may draw them from its emoji font instead. */
+const EMOJI = /\p{Emoji_Presentation}/u;
+const MARK_OR_NOT_TEXT = /[\p{M}\p{C}]/u;
+const ONE_GLYPH_EACH = { calt: false, ccmp: false, frac: false, numr: false, dnom: false };
+
+function advanceRunsOf(font: Font, characters: string[]) {
+  const runs: FontMetrics['advanceRuns'] = [];
+  for (const character of characters) {
+    const codePoint = character.codePointAt(0)!;
     const { advanceWidth } = font.glyphForCodePoint(codePoint);
     const run = runs.at(-1);
-    if (run && run[0] + run[1].length === codePoint) run[1].push(advanceWidth);
-    else runs.push([codePoint, [advanceWidth]]);
+    if (run && run.first + run.advances.length === codePoint) run.advances.push(advanceWidth);
+    else runs.push({ first: codePoint, advances: [advanceWidth] });
   }
   return runs;
+}
+
+function gapsAfter(left: string, rights: string[], font: Font) {
+  const pairs = rights.map((right) => left + right).join('');
+  const { glyphs, positions } = font.layout(pairs, { ...ONE_GLYPH_EACH }, 'latn');
+  const gaps: Record<number, string> = {};
+  rights.forEach((right, index) => {
+    const gap = positions[2 * index].xAdvance - glyphs[2 * index].advanceWidth;
+    if (gap > 0) gaps[gap] = (gaps[gap] ?? '') + right;
+  });
+  return gaps;
+}
+
+function kerningGroupsOf(font: Font, characters: string[]): FontMetrics['kerningGroups'] {
+  const spacing = characters.filter((character) => !MARK_OR_NOT_TEXT.test(character));
+  const kerned = spacing
+    .map((left) => ({ left, gaps: gapsAfter(left, spacing, font) }))
+    .filter(({ gaps }) => Object.keys(gaps).length > 0);
+  return Object.values(groupBy(kerned, ({ gaps }) => JSON.stringify(gaps))).map((alike) => ({
+    lefts: alike.map(({ left }) => left).join(''),
+    rightsByGap: alike[0].gaps,
+  }));
 }
 
 const listOf = (rows: unknown[]) =>
@@ -26,9 +58,13 @@ const listOf = (rows: unknown[]) =>
 
 const weights = Object.entries(FONT_FILES).map(([weight, file]) => {
   const font = create(readFileSync(file)) as Font;
+  const characters = font.characterSet
+    .map((codePoint) => String.fromCodePoint(codePoint))
+    .filter((character) => !EMOJI.test(character));
   return `  ${weight}: {
     unitsPerEm: ${font.unitsPerEm},
-    advanceRuns: ${listOf(advanceRuns(font))},
+    advanceRuns: ${listOf(advanceRunsOf(font, characters))},
+    kerningGroups: ${listOf(kerningGroupsOf(font, characters))},
   },\n`;
 });
 

@@ -10,7 +10,7 @@ export const CONTENT_HEIGHT = PAGE_HEIGHT - 2 * MARGIN;
 
 export const TITLE_FONT: Font = { size: 20, weight: 'semibold' };
 export const TITLE_LEADING = 24;
-export const GAP_UNDER_TITLE = 12;
+export const GAP_UNDER_TITLE = 15;
 
 export const MAX_SQUARE_SIZE = 28;
 /** The smallest square that takes both a number and a pencilled letter. */

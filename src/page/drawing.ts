@@ -1,5 +1,5 @@
 // What the placing step hands to the renderer. Positions are in points from the page's top left.
-import type { Line } from './text/wrapText';
+import type { Line } from './text/lineOf';
 
 export interface PlacedLine extends Line {
   kind: 'line';

@@ -9,7 +9,9 @@ import {
   TITLE_FONT,
   TITLE_LEADING,
 } from './dimensions';
-import { wrapText, type Line } from './text/wrapText';
+import type { Line } from './text/lineOf';
+import { paragraphsOf } from './text/paragraphsOf';
+import { wrap, wrapEvenly } from './text/wrap';
 
 export interface SheetText {
   title: string | null;
@@ -22,19 +24,25 @@ interface Block {
   height: number;
 }
 
+interface Title extends Block {
+  text: string;
+}
+
 export interface Clue extends Block {
   word: string;
 }
 
 /** A list's text as it will print, whichever grid it gets. */
 export interface Sheet {
-  title: Block;
+  title: Title;
   /** Each clue under its word, in the order of the list. */
   clues: ReadonlyMap<string, Clue>;
 }
 
 /** Lines stop a little short, since a web view may set them slightly wider than the font says. */
 const USABLE_WIDTH_SHARE = 0.98;
+const TITLE_WIDTH = CONTENT_WIDTH * USABLE_WIDTH_SHARE;
+const CLUE_WIDTH = (COLUMN_WIDTH - CLUE_INDENT) * USABLE_WIDTH_SHARE;
 
 export function measureSheet({ title, entries }: SheetText): Sheet {
   return {
@@ -43,14 +51,15 @@ export function measureSheet({ title, entries }: SheetText): Sheet {
   };
 }
 
-function measureTitle(title: string): Block {
-  const lines = wrapText(title, TITLE_FONT, CONTENT_WIDTH * USABLE_WIDTH_SHARE).filter(
-    ({ text }) => text,
-  );
-  return { lines, height: lines.length && lines.length * TITLE_LEADING + GAP_UNDER_TITLE };
+function measureTitle(typed: string): Title {
+  const text = paragraphsOf(typed).filter(Boolean).join(' ');
+  if (text === '') return { text, lines: [], height: 0 };
+
+  const lines = wrapEvenly(text, TITLE_FONT, TITLE_WIDTH);
+  return { text, lines, height: lines.length * TITLE_LEADING + GAP_UNDER_TITLE };
 }
 
-function measureClue(word: string, clue: string): Clue {
-  const lines = wrapText(clue, CLUE_FONT, (COLUMN_WIDTH - CLUE_INDENT) * USABLE_WIDTH_SHARE);
+function measureClue(word: string, typed: string): Clue {
+  const lines = paragraphsOf(typed).flatMap((paragraph) => wrap(paragraph, CLUE_FONT, CLUE_WIDTH));
   return { word, lines, height: GAP_ABOVE_CLUE + lines.length * CLUE_LEADING };
 }

@@ -13,7 +13,7 @@ import {
 import { placeLine, type Drawing } from './drawing';
 import type { Clue, Sheet } from './measureSheet';
 import type { Font } from './text/font';
-import { lineOf } from './text/wrapText';
+import { lineOf } from './text/lineOf';
 
 const COLUMNS: Record<Direction, { heading: string; left: number }> = {
   across: { heading: 'Across', left: MARGIN },

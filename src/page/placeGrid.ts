@@ -5,7 +5,7 @@ import { squaresOf, type Grid } from '@/model/grid';
 import { FRAME_OUTSET, PAGE_WIDTH } from './dimensions';
 import { placeLine, type Box, type Drawing } from './drawing';
 import { capHeightOf, type Font } from './text/font';
-import { lineOf } from './text/wrapText';
+import { lineOf } from './text/lineOf';
 
 const FRAME_BORDER = 1.6;
 const SQUARE_BORDER = 0.8;

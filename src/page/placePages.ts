@@ -14,7 +14,7 @@ import { placeClues } from './placeClues';
 import { placeGrid } from './placeGrid';
 import { roomForSquares, squareSizeOf } from './room';
 import type { Font } from './text/font';
-import { lineOf, type Line } from './text/wrapText';
+import { lineOf, type Line } from './text/lineOf';
 
 export interface Pages {
   /** What a PDF reader shows in its title bar. */
@@ -25,13 +25,13 @@ export interface Pages {
 
 const UNTITLED_DOCUMENT = 'Crossword';
 /** From the top of a line, leaving room above it for accented capitals. */
-const TITLE_BASELINE = 20;
+const TITLE_BASELINE = 22.5;
 /** A page with height to spare sets its clues this far from the grid. */
 const MAX_GAP_UNDER_GRID = 26;
 
 const KEY_LABEL_FONT: Font = { size: 13, weight: 'semibold' };
-const KEY_LABEL_BASELINE = 13;
-const KEY_LABEL_HEIGHT = 28;
+const KEY_LABEL_BASELINE = 21;
+const KEY_LABEL_HEIGHT = 37;
 
 /** Gives every line and square its place. The grid must be one that fits the sheet. */
 export function placePages(sheet: Sheet, grid: Grid): Pages {
@@ -48,7 +48,7 @@ export function placePages(sheet: Sheet, grid: Grid): Pages {
   const labelTop = MARGIN + title.length * TITLE_LEADING;
 
   return {
-    documentTitle: sheet.title.lines.map(({ text }) => text).join(' ') || UNTITLED_DOCUMENT,
+    documentTitle: sheet.title.text || UNTITLED_DOCUMENT,
     puzzle: [
       ...title,
       ...placeGrid(grid, { top, squareSize, showsAnswers: false }),

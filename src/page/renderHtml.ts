@@ -63,15 +63,14 @@ function renderBox({ x, y, width, height, fill, border }: Box) {
   return element('rect', { x, y, width, height, fill, 'stroke-width': border });
 }
 
-function renderLine({ text, font, x, align, baseline, isRightToLeft }: PlacedLine) {
-  const direction = isRightToLeft ? 'rtl' : 'ltr';
+function renderLine({ text, font, x, align, baseline, writingDirection }: PlacedLine) {
   const attributes = {
     x,
     y: baseline,
     'font-size': font.size,
     'font-weight': CSS_WEIGHTS[font.weight],
-    'text-anchor': ANCHORS[direction][align],
-    direction,
+    'text-anchor': ANCHORS[writingDirection][align],
+    direction: writingDirection,
   };
   return element('text', attributes, text);
 }

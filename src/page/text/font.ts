@@ -12,7 +12,9 @@ export interface Font {
 export interface FontMetrics {
   unitsPerEm: number;
   /** The advance widths of each run of consecutive code points. */
-  advanceRuns: [first: number, advances: number[]][];
+  advanceRuns: { first: number; advances: number[] }[];
+  /** Characters that kern alike, and for each gap that they open, the characters that get it. */
+  kerningGroups: { lefts: string; rightsByGap: Record<number, string> }[];
 }
 
 const CAP_HEIGHT_EMS = 0.7275;

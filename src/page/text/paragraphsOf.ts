@@ -1,7 +1,8 @@
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 
-/** Control codes and halves of emoji, which would print as boxes. */
-const UNPRINTABLE = /[\p{Cc}\p{Cs}]/gu;
+const CONTROL_CODES = /\p{Cc}/gu;
+/** Captures whole pairs, so that putting back `$1` drops only the halves of cut emoji. */
+const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 /** Soft hyphens, byte order marks, picture placeholders and direction overrides. */
 const PASTED_FORMATTING = /[\u00AD\uFEFF\uFFFC\u202A-\u202E\u2066-\u2069]/g;
 /** Burmese puts four marks on one letter. A taller pile would only deface the lines around it. */
@@ -9,15 +10,15 @@ const PILED_MARKS = /([\p{Mn}\p{Me}]{4})[\p{Mn}\p{Me}]+/gu;
 
 /** Splits typed text at its own line breaks, and leaves out what has no place on paper. */
 export function paragraphsOf(typed: string): string[] {
-  const paragraphs = typed
-    .split(LINE_BREAK)
-    .map((paragraph) =>
-      paragraph
-        .replaceAll('\t', ' ')
-        .replace(UNPRINTABLE, '')
-        .replace(PASTED_FORMATTING, '')
-        .normalize('NFC')
-        .replace(PILED_MARKS, '$1'),
-    );
-  return paragraphs.join('\n').trim().split('\n');
+  return typed.split(LINE_BREAK).map(printable).join('\n').trim().split('\n');
+}
+
+function printable(paragraph: string) {
+  return paragraph
+    .replaceAll('\t', ' ')
+    .replace(SURROGATES, '$1')
+    .replace(CONTROL_CODES, '')
+    .replace(PASTED_FORMATTING, '')
+    .normalize('NFC')
+    .replace(PILED_MARKS, '$1');
 }
