@@ -2,7 +2,12 @@ import { deburr } from 'es-toolkit/string/deburr';
 
 // Only letters and digits are folded: NFKD would spell the sign ™ as the letters TM.
 const foldedCharacters = (typed: string) =>
-  deburr(typed.replace(/[^\p{L}\p{N}]/gu, '').normalize('NFKD')).toUpperCase();
+  deburr(
+    typed
+      .replace(/[^\p{L}\p{N}]/gu, '')
+      .normalize('NFKD')
+      .toLowerCase(),
+  ).toUpperCase();
 
 /** The letters that go in the grid: "Crème brûlée!" becomes CREMEBRULEE. */
 export const cleanWord = (typed: string) => foldedCharacters(typed).replace(/[^A-Z]/g, '');
