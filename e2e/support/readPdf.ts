@@ -18,6 +18,12 @@ export interface PdfPage {
   items: PdfItem[];
 }
 
+/**
+ * Inter draws each of these rare letters with the same glyph as a common character. The PDF says
+ * which one was typed (as ActualText), but pdf.js goes by the glyph and reports the rare one.
+ */
+const TYPED_AS: Record<string, string> = { '\u02BC': '’', '\u02EE': '”', '\u0269': 'ι' };
+
 export async function readPdf(bytes: Uint8Array): Promise<PdfPage[]> {
   const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   // pdf.js takes its buffer away from the caller, so it gets a copy.
@@ -37,7 +43,8 @@ async function readPage(page: PDFPageProxy): Promise<PdfPage> {
   const items = content.items.flatMap((item) => {
     if (!('str' in item) || item.str.trim() === '') return [];
     const [, , , size, x, y] = item.transform;
-    return { text: item.str, x, y: height - y, width: item.width, size: Math.abs(size) };
+    const text = [...item.str].map((character) => TYPED_AS[character] ?? character).join('');
+    return { text, x, y: height - y, width: item.width, size: Math.abs(size) };
   });
   return { width, height, text: items.map(({ text }) => text).join(' '), items };
 }

@@ -6,6 +6,7 @@ const ESTIMATES = Object.values({
   // Has no width itself, but takes its letter into another font, where that may be wider.
   accents: { ems: 0.2, characters: /\p{Mn}/u },
   hebrew: { ems: 0.75, characters: /[\u0590-\u05FF]/ },
+  narrowArabic: { ems: 0.55, characters: /[\u0621-\u0625\u0627\u0629\u062F-\u0632\u0648]/ },
   wideArabic: { ems: 1.25, characters: /[\u0633-\u0636\u0641\u069A-\u06AA]/ },
   arabicAndThai: { ems: 0.95, characters: /[\u0620-\u06D5\u0E00-\u0E7F]/ },
   devanagari: { ems: 1.05, characters: /[\u0900-\u097F]/ },

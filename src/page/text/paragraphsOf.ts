@@ -5,6 +5,8 @@ const CONTROL_CODES = /\p{Cc}/gu;
 const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 /** Soft hyphens, byte order marks, picture placeholders and direction overrides. */
 const PASTED_FORMATTING = /[\u00AD\uFEFF\uFFFC\u202A-\u202E\u2066-\u2069]/g;
+/** Inside a word these mark where it may break. At its edge they would only defeat trimming. */
+const STRAY_ZERO_WIDTH_SPACES = /(?<!\S)\u200B+|\u200B+(?!\S)/g;
 /** Burmese puts four marks on one letter. A taller pile would only deface the lines around it. */
 const PILED_MARKS = /([\p{Mn}\p{Me}]{4})[\p{Mn}\p{Me}]+/gu;
 
@@ -19,6 +21,7 @@ function printable(paragraph: string) {
     .replace(SURROGATES, '$1')
     .replace(CONTROL_CODES, '')
     .replace(PASTED_FORMATTING, '')
+    .replace(STRAY_ZERO_WIDTH_SPACES, '')
     .normalize('NFC')
     .replace(PILED_MARKS, '$1');
 }

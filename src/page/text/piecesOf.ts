@@ -8,8 +8,8 @@ const MAY_BREAK = {
   atZeroWidthSpace: /\u200B+/,
   // The no-break spaces are missing from this list.
   afterSpaces: /(?<=[ \u2000-\u2006\u2008-\u200A\u3000])(?!\s)/,
-  // "mother-in-law" and "either/or", but not "X-ray" or "1914–18".
-  afterDashOrSlash: /(?<=\S\S[-–—/])(?=[^\s\d\-–—/])/,
+  // "well-known" and "his/hers", but not "X-ray", "pick-up" or "1914–18".
+  afterDashOrSlash: /(?<=[A-Za-z\u00C0-\u1FFF]{2}[-–—/])(?=[A-Za-z\u00C0-\u1FFF]{3})/,
   // Chinese and Japanese have no spaces.
   beforeIdeographOrKana: /(?<=\S)(?=[\u3041-\u3096\u30A1-\u30FA\u3400-\u9FFF])/,
 };
