@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
-import { squaresOf, type Grid } from '@/model/grid';
+import { squaresOf, type Grid, type Square } from '@/model/grid';
 
 import { FRAME_OUTSET, PAGE_WIDTH } from './dimensions';
 import { placeLine, type Box, type Drawing } from './drawing';
