@@ -14,10 +14,21 @@ import type { Weight } from './text/font';
 const SVG_HEIGHT = PAGE_HEIGHT - MARGIN / 2;
 const DECIMALS = 2;
 const CSS_WEIGHTS: Record<Weight, number> = { regular: 400, semibold: 600 };
+/** An SVG line starts at its right end when it is written right to left. */
 const ANCHORS = {
   ltr: { left: 'start', center: 'middle', right: 'end' },
   rtl: { left: 'end', center: 'middle', right: 'start' },
 };
+
+/** Without contextual alternates, which would turn a typed "->" into an arrow. */
+const TEXT_AS_TYPED = 'font-feature-settings: "calt" 0; white-space: pre';
+
+/**
+ * Where the system hints fonts, Chromium rounds each letter to a whole pixel and lines grow by up
+ * to 6%. The cure has the opposite effect on WebKit, the one engine that knows -webkit-hyphens.
+ */
+const TRUE_WIDTHS =
+  '@supports not (-webkit-hyphens: none) { text { text-rendering: geometricPrecision } }';
 
 /** A self-contained document that draws the placed pages and decides nothing itself. */
 export function renderHtml({ documentTitle, puzzle, answerKey }: Pages, fonts: PrintFonts): string {
@@ -34,7 +45,8 @@ html, body { margin: 0 }
 div + div { break-before: page; page-break-before: always }
 svg { display: block; width: 100%; height: auto }
 rect { stroke: black }
-text { font-family: Inter, sans-serif; font-feature-settings: "calt" 0; white-space: pre }
+text { font-family: Inter, sans-serif; ${TEXT_AS_TYPED} }
+${TRUE_WIDTHS}
 </style>
 </head>
 <body>

@@ -10,13 +10,15 @@ const ESTIMATES = Object.values({
   wideArabic: { ems: 1.25, characters: /[\u0633-\u0636\u0641\u069A-\u06AA]/ },
   arabicAndThai: { ems: 0.95, characters: /[\u0620-\u06D5\u0E00-\u0E7F]/ },
   devanagari: { ems: 1.05, characters: /[\u0900-\u097F]/ },
+  wideTamil: { ems: 2.1, characters: /[\u0B8A\u0B94\u0BA3\u0BB9]|[\u0BCA-\u0BCC]/ },
+  wideMalayalam: { ems: 2.1, characters: /[\u0D06\u0D08\u0D10\u0D1D]/ },
   eastAsian: { ems: 1.05, characters: /[\u2E80-\u9FFF\uAC00-\uD7AF\uFF00-\uFFEF]/ },
   basmala: { ems: 12, characters: /\uFDFD/ },
   longDashesAndCuneiform: { ems: 4.7, characters: /[\u2E3A\u2E3B\u{12000}-\u{1254F}]/u },
   arabicLigatures: { ems: 2.4, characters: /[\uFC00-\uFDFF]/ },
 });
 
-/** Enough for an emoji, and for running text in the broadest scripts, such as Malayalam. */
+/** Enough for an emoji, and for running text in any other script. */
 const ANY_OTHER_EMS = 1.5;
 
 /**
