@@ -14,7 +14,8 @@ export const pdfExport: PdfExport = {
     printFrame.remove();
     URL.revokeObjectURL(printFrame.src);
     printFrame.src = URL.createObjectURL(pdf);
-    printFrame.onload = () => printFrame.contentWindow?.print();
+    // Tests drive a headless Chromium, which crashes the page when asked to print a PDF.
+    if (!navigator.webdriver) printFrame.onload = () => printFrame.contentWindow?.print();
     document.body.append(printFrame);
   },
   async share(path, fileName) {
