@@ -5,7 +5,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// The prebuilt copy logs a worklet error for every row.
+// A phone build uses these two from source. Jest would take prebuilt copies with broken worklets.
+jest.mock('react-native-draggable-flatlist', () => require('react-native-draggable-flatlist/src'));
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );

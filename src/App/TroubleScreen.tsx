@@ -1,10 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Button } from '@/components/common/Button';
-import { Headline } from '@/components/common/Headline';
+import { Poster } from '@/components/common/Poster';
 import { Screen } from '@/components/common/Screen';
 import { ScrollingBody } from '@/components/common/ScrollingBody';
-import { TileCrossword } from '@/components/common/TileCrossword';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Layout } from '@/model/grid';
 
@@ -30,16 +27,11 @@ export function TroubleScreen({ title, children, actionLabel, onAction }: Props)
   return (
     <Screen>
       <ScrollingBody>
-        <View style={styles.message}>
-          <TileCrossword layout={PICTURE} tileSide={49} />
-          <Headline title={title}>{children}</Headline>
-        </View>
+        <Poster picture={PICTURE} title={title}>
+          {children}
+        </Poster>
         <Button label={actionLabel} onPress={onAction} />
       </ScrollingBody>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { flexGrow: 1, justifyContent: 'center', gap: 36 },
-});

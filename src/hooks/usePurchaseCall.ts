@@ -2,26 +2,32 @@ import { useRef, useState } from 'react';
 
 import type { PurchaseOutcome } from '@/stores/purchases';
 
-import { useStores } from './useStores';
+import { useStores, useUnlock } from './useStores';
 
 type Call = 'buy' | 'restore';
 
 /** Runs Buy or Restore purchase, one at a time, and remembers how the last one ended. */
 export function usePurchaseCall() {
-  const { purchases } = useStores();
-  const [state, setState] = useState<{ waitingFor?: Call; outcome?: PurchaseOutcome }>({});
+  const { purchases, unlock } = useStores();
+  const isUnlocked = useUnlock(({ unlocked }) => unlocked);
+  const [waitingFor, setWaitingFor] = useState<Call>();
+  const [last, setLast] = useState<{ outcome: PurchaseOutcome; wasUnlocked: boolean }>();
   // A second tap can arrive before the button has re-rendered as busy.
   const isWaiting = useRef(false);
 
   async function call(name: Call) {
     if (isWaiting.current) return undefined;
     isWaiting.current = true;
-    setState({ waitingFor: name });
+    setWaitingFor(name);
+    setLast(undefined);
     const outcome = await purchases[name]();
     isWaiting.current = false;
-    setState({ outcome });
+    setWaitingFor(undefined);
+    setLast({ outcome, wasUnlocked: unlock.getState().unlocked });
     return outcome;
   }
 
-  return { ...state, call };
+  // An unlock that comes later makes an earlier failure old news.
+  const outcome = last?.wasUnlocked === isUnlocked ? last.outcome : undefined;
+  return { call, waitingFor, outcome };
 }

@@ -39,7 +39,7 @@ export function PreviewScreen({ route }: ScreenProps<'Preview'>) {
         <SetbackNotice listId={listId} onRetry={regenerate} />
         <Hint>Page 2 is the answer key. Print single-sided.</Hint>
         <ButtonRow>
-          <Button label="Print" icon={Printer} onPress={print} style={styles.half} />
+          <Button label="Print" icon={Printer} onPress={print} style={styles.print} />
           <Button
             kind="second"
             label="Share / Save"
@@ -81,5 +81,7 @@ export function PreviewScreen({ route }: ScreenProps<'Preview'>) {
 }
 
 const styles = StyleSheet.create({
+  // The shorter label gets a head start, so that the two buttons come out about even.
+  print: { flexGrow: 1, flexBasis: '42%' },
   half: { flexGrow: 1, minWidth: '42%' },
 });

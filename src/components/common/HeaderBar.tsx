@@ -10,7 +10,7 @@ export const HEADER_TEXT_SCALE = 1.3;
 
 export function HeaderBar({ children }: { children: ReactNode }) {
   return (
-    <View style={shared.column}>
+    <View role="banner" style={shared.column}>
       <View style={styles.row}>{children}</View>
       <LinearGradient
         colors={[faded(colors.pink, 0), faded(colors.pink, 0.5), faded(colors.pink, 0)]}

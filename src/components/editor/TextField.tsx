@@ -55,7 +55,7 @@ export function TextField({
         cursorColor={colors.accent}
         style={[
           styles.input,
-          typography[variant],
+          typography[value ? variant : 'body'],
           isFocused && styles.focused,
           problem !== undefined && styles.invalid,
         ]}
