@@ -7,6 +7,7 @@ const INSTALL_PATHS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
+const NOT_FOUND = 'Chromium was not found: install it or Chrome, or set CHROMIUM_PATH to its path.';
 const STAY_OFFLINE = [
   '--disable-background-networking',
   '--disable-component-update',
@@ -22,11 +23,8 @@ function chromiumLaunchOptions({ CHROMIUM_PATH, PATH = '' } = process.env) {
   );
   const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...onPath, ...INSTALL_PATHS];
   const executablePath = candidates.find((candidate) => existsSync(candidate));
-  if (!executablePath) {
-    throw new Error(
-      'Chromium was not found: install it or Chrome, or set CHROMIUM_PATH to its path.',
-    );
-  }
+  // A stack trace would bury the one sentence that helps.
+  if (!executablePath) throw Object.assign(new Error(NOT_FOUND), { stack: '' });
   return { executablePath, args: STAY_OFFLINE };
 }
 

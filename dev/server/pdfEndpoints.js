@@ -17,19 +17,17 @@ const isFromOwnPage = ({ host, origin }) => LOOPBACK_HOST.test(host) && origin =
 const failure = (status, body) => ({ status, type: 'text/plain', body });
 
 /** What a page cannot do for itself: print HTML to a PDF, and load pdf.js's worker. */
-function startPdfEndpoints() {
+function createPdfEndpoints() {
   // Playwright's own signal handlers would keep the server alive. The browser ends with it anyway.
-  const browser = chromium.launch({
-    ...chromiumLaunchOptions(),
-    handleSIGHUP: false,
-    handleSIGTERM: false,
-  });
+  const launchOptions = { ...chromiumLaunchOptions(), handleSIGHUP: false, handleSIGTERM: false };
+  let browser;
 
   async function print(request) {
     if (!isFromOwnPage(request.headers)) return failure(403, "Only the app's own page may print.");
     const size = Number(request.headers['content-length'] ?? Infinity);
     if (size > MAX_HTML_BYTES) return failure(413, `Send at most ${MAX_HTML_BYTES} bytes.`);
 
+    browser ??= chromium.launch(launchOptions);
     const pdf = await printToPdf(await browser, await text(request));
     return { status: 200, type: 'application/pdf', body: pdf };
   }
@@ -48,7 +46,7 @@ function startPdfEndpoints() {
     response.writeHead(answer.status, { 'Content-Type': answer.type }).end(answer.body);
   }
 
-  return { middleware, close: async () => (await browser).close() };
+  return { middleware, close: async () => (await browser)?.close() };
 }
 
-module.exports = { startPdfEndpoints };
+module.exports = { createPdfEndpoints };

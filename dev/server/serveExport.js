@@ -3,14 +3,14 @@ const { createServer } = require('node:http');
 const path = require('node:path');
 const serveStatic = require('serve-static');
 
-const { startPdfEndpoints } = require('./pdfEndpoints');
+const { createPdfEndpoints } = require('./pdfEndpoints');
 
 /**
  * Serves what `npm run export:web` built, on a free loopback port.
  * @returns {Promise<{ url: string, close: () => Promise<void> }>}
  */
 async function serveExport() {
-  const endpoints = startPdfEndpoints();
+  const endpoints = createPdfEndpoints();
   const sendFile = serveStatic(path.resolve(__dirname, '../dist'));
   const server = createServer((request, response) =>
     endpoints.middleware(request, response, () =>
