@@ -10,6 +10,7 @@ import { measureSheet } from '@/page/measureSheet';
 import { placePages } from '@/page/placePages';
 import { renderHtml } from '@/page/renderHtml';
 
+import { chromiumLaunchOptions } from '../dev/server/chromium';
 import { printToPdf } from '../dev/server/printToPdf';
 import { PRINTED_CASES, type PrintedCase } from './fixtures/printedCases';
 import { readPdf, type PdfItem, type PdfPage } from './support/readPdf';
@@ -52,6 +53,10 @@ async function print(browser: Browser, list: PrintedCase) {
   const pages = await readPdf(pdf);
   return { grid, placed, html, pdf, pages, puzzle: pages[0], answerKey: pages[1] };
 }
+
+// Full hinting is the system setting that bends letter widths most.
+const env = { ...process.env, FONTCONFIG_FILE: require.resolve('./fixtures/fullHinting.conf') };
+test.use({ launchOptions: { ...chromiumLaunchOptions(), env } });
 
 for (const [name, list] of Object.entries(PRINTED_CASES)) {
   test.describe(`Printing ${name}`, () => {

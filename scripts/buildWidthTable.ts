@@ -31,25 +31,29 @@ function advanceRunsOf(font: Font, characters: string[]) {
   return runs;
 }
 
-function gapsAfter(left: string, rights: string[], font: Font) {
-  const pairs = rights.map((right) => left + right).join('');
+function kerningAfter(left: string, characters: string[], font: Font) {
+  const pairs = characters.map((right) => left + right).join('');
   const { glyphs, positions } = font.layout(pairs, { ...ONE_GLYPH_EACH }, 'latn');
-  const gaps: Record<number, string> = {};
-  rights.forEach((right, index) => {
-    const gap = positions[2 * index].xAdvance - glyphs[2 * index].advanceWidth;
-    if (gap > 0) gaps[gap] = (gaps[gap] ?? '') + right;
-  });
-  return gaps;
+  const widened = characters
+    .map((right, index) => ({
+      right,
+      gap: positions[2 * index].xAdvance - glyphs[2 * index].advanceWidth,
+    }))
+    .filter(({ gap }) => gap > 0);
+  return {
+    rights: widened.map(({ right }) => right).join(''),
+    gaps: widened.flatMap(({ right, gap }) => Array<number>(right.length).fill(gap)),
+  };
 }
 
 function kerningGroupsOf(font: Font, characters: string[]): FontMetrics['kerningGroups'] {
   const spacing = characters.filter((character) => !MARK_OR_NOT_TEXT.test(character));
   const kerned = spacing
-    .map((left) => ({ left, gaps: gapsAfter(left, spacing, font) }))
-    .filter(({ gaps }) => Object.keys(gaps).length > 0);
-  return Object.values(groupBy(kerned, ({ gaps }) => JSON.stringify(gaps))).map((alike) => ({
+    .map((left) => ({ left, kerning: kerningAfter(left, spacing, font) }))
+    .filter(({ kerning }) => kerning.rights !== '');
+  return Object.values(groupBy(kerned, ({ kerning }) => JSON.stringify(kerning))).map((alike) => ({
     lefts: alike.map(({ left }) => left).join(''),
-    rightsByGap: alike[0].gaps,
+    ...alike[0].kerning,
   }));
 }
 

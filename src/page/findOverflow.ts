@@ -34,25 +34,26 @@ export function findOverflow(sheet: Sheet, layout?: Outline): Overflow | null {
 
   const excessLines = sumBy(columns, (column) => column.excessLines);
   if (excessLines === 0) return null;
-  return { excessLines, clues: longestFirst(columns.flatMap(({ clues }) => clues)) };
+  const marked = longestFirst(columns.flatMap((column) => column.marked));
+  return { excessLines, clues: marked.map(({ word, lines }) => ({ word, lines: lines.length })) };
 }
 
-function columnOverflow(column: Clue[], room: number): Overflow {
-  const excessHeight = sumBy(column, ({ height }) => height) - room;
+function columnOverflow(clues: Clue[], room: number) {
+  const excessHeight = sumBy(clues, ({ height }) => height) - room;
   const excessLines = Math.max(0, Math.ceil(excessHeight / CLUE_LEADING));
 
-  const clues: Overflow['clues'] = [];
+  const marked: Clue[] = [];
   let freedLines = 0;
-  for (const clue of longestFirst(
-    column.map(({ word, lines }) => ({ word, lines: lines.length })),
-  )) {
-    if (freedLines >= excessLines || clue.lines === 1) break;
-    clues.push(clue);
-    freedLines += clue.lines - 1;
+  for (const clue of longestFirst(clues)) {
+    // However short it gets, a clue keeps one line.
+    const spareLines = clue.lines.length - 1;
+    if (freedLines >= excessLines || spareLines === 0) break;
+    marked.push(clue);
+    freedLines += spareLines;
   }
-  return { excessLines, clues };
+  return { excessLines, marked };
 }
 
-function longestFirst(clues: Overflow['clues']) {
-  return [...clues].sort((a, b) => b.lines - a.lines);
+function longestFirst(clues: Clue[]) {
+  return [...clues].sort((a, b) => b.lines.length - a.lines.length);
 }

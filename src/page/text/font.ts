@@ -13,8 +13,14 @@ export interface FontMetrics {
   unitsPerEm: number;
   /** The advance widths of each run of consecutive code points. */
   advanceRuns: { first: number; advances: number[] }[];
-  /** Characters that kern alike, and for each gap that they open, the characters that get it. */
-  kerningGroups: { lefts: string; rightsByGap: Record<number, string> }[];
+  kerningGroups: KerningGroup[];
+}
+
+/** Kerning opens a gap of `gaps[i]` between any of `lefts` and `rights[i]`. */
+export interface KerningGroup {
+  lefts: string;
+  rights: string;
+  gaps: number[];
 }
 
 const CAP_HEIGHT_EMS = 0.7275;

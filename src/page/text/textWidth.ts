@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit/function/memoize';
 
 import { fallbackEms } from './fallbackEms';
-import type { Font, Weight } from './font';
+import type { Font, KerningGroup, Weight } from './font';
 import { INTER_METRICS } from './interMetrics.generated';
 
 /**
@@ -11,35 +11,32 @@ import { INTER_METRICS } from './interMetrics.generated';
  * kerns.
  */
 export function textWidth(text: string, { size, weight }: Font, previous = ''): number {
-  const { advances, gaps } = lookupsFor(weight);
-  let ems = 0;
+  const { unitsPerEm, advances, kerningAfter } = lookupsFor(weight);
+  let units = 0;
   for (const character of text) {
-    ems += advances.get(character) ?? fallbackEms(character);
-    ems += gaps.get(previous)?.get(character) ?? 0;
+    const kerning = kerningAfter.get(previous);
+    units += kerning?.gaps[kerning.rights.indexOf(character)] ?? 0;
+    units += advances.get(character) ?? fallbackEms(character) * unitsPerEm;
     previous = character;
   }
-  return ems * size;
+  return (units / unitsPerEm) * size;
 }
 
-/** The generated table by character and in ems, unpacked on first use to keep start-up short. */
+/** The generated table by character, unpacked on first use to keep start-up short. */
 const lookupsFor = memoize((weight: Weight) => {
   const { unitsPerEm, advanceRuns, kerningGroups } = INTER_METRICS[weight];
 
   const advances = new Map<string, number>();
   for (const run of advanceRuns) {
     run.advances.forEach((advance, index) => {
-      advances.set(String.fromCodePoint(run.first + index), advance / unitsPerEm);
+      advances.set(String.fromCodePoint(run.first + index), advance);
     });
   }
 
-  const gaps = new Map<string, Map<string, number>>();
-  for (const { lefts, rightsByGap } of kerningGroups) {
-    const gapBefore = new Map<string, number>();
-    for (const [gap, rights] of Object.entries(rightsByGap)) {
-      for (const right of rights) gapBefore.set(right, Number(gap) / unitsPerEm);
-    }
-    for (const left of lefts) gaps.set(left, gapBefore);
+  const kerningAfter = new Map<string, KerningGroup>();
+  for (const group of kerningGroups) {
+    for (const left of group.lefts) kerningAfter.set(left, group);
   }
 
-  return { advances, gaps };
+  return { unitsPerEm, advances, kerningAfter };
 });
