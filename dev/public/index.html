@@ -19,6 +19,17 @@
       #root {
         display: flex;
       }
+      /* As on a phone: fields grow and draw their own focus, and a drag is not taken for a scroll. */
+      textarea {
+        field-sizing: content;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      [aria-label^='Reorder'] {
+        touch-action: none !important;
+      }
     </style>
   </head>
   <body>

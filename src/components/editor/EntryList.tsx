@@ -64,6 +64,8 @@ export function EntryList({ listId, scroller, addedId, onDelete }: Props) {
         // Every row stays mounted, so that any of them can be focused or scrolled to.
         initialNumToRender={MAX_WORDS}
         keyboardShouldPersistTaps="handled"
+        // Otherwise the next change in height would jump back to the row that was scrolled away.
+        onScrollBeginDrag={Keyboard.dismiss}
         containerStyle={shared.fill}
         style={shared.fill}
         contentContainerStyle={[shared.column, styles.content]}
