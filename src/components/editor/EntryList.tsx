@@ -1,12 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 
 import { useList, useStores } from '@/hooks/useStores';
 import { MAX_WORDS } from '@/model/limits';
 import { moveEntry } from '@/model/listEdits';
-import type { Entry } from '@/model/wordList';
 import { shared } from '@/styles/shared';
 import { space } from '@/styles/tokens';
 
@@ -22,7 +21,7 @@ interface Props {
   listId: string;
   scroller: RowScroller;
   addedId?: string;
-  onDelete(entry: Entry, position: number): void;
+  onDelete(entryId: string): void;
 }
 
 export function EntryList({ listId, scroller, addedId, onDelete }: Props) {

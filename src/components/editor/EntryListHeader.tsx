@@ -12,7 +12,7 @@ import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { SectionLabel } from '../common/SectionLabel';
 import { TextField } from './TextField';
-import { useErrorAfterPause } from './useErrorAfterPause';
+import { useShownError } from './useShownError';
 
 /** The title, the word count and Load sample. */
 export function EntryListHeader({ listId, onTitleDone }: { listId: string; onTitleDone(): void }) {
@@ -22,7 +22,7 @@ export function EntryListHeader({ listId, onTitleDone }: { listId: string; onTit
     error: errorsOf(list)?.title,
     wordCount: filledEntries(list).length,
   }));
-  const titleError = useErrorAfterPause(error, title);
+  const titleError = useShownError(error, title);
   const [isAsking, setIsAsking] = useState(false);
 
   function replaceWithSample() {

@@ -16,6 +16,7 @@ interface Props extends TextInputProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
+  onFocusChange?(isFocused: boolean): void;
   variant?: 'title' | 'body';
   error?: string;
   /** Shown when there is no error. */
@@ -32,8 +33,7 @@ export function TextField({
   note,
   limit = Infinity,
   onChangeText,
-  onFocus,
-  onBlur,
+  onFocusChange,
   ...inputProps
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
@@ -42,6 +42,18 @@ export function TextField({
   const message: Message | undefined = problem ? { tone: 'error', text: problem } : note;
   const count = characterCount(value);
   const showsCount = count >= limit * COUNT_SHOWS_FROM_SHARE;
+
+  function changeText(text: string) {
+    const isTooMuch = text.length > MAX_FIELD_LENGTH;
+    setWasRefused(isTooMuch);
+    if (!isTooMuch) onChangeText(text);
+  }
+
+  function changeFocus(hasFocus: boolean) {
+    setIsFocused(hasFocus);
+    setWasRefused(false);
+    onFocusChange?.(hasFocus);
+  }
 
   return (
     <View>
@@ -59,20 +71,9 @@ export function TextField({
           isFocused && styles.focused,
           problem !== undefined && styles.invalid,
         ]}
-        onChangeText={(text) => {
-          const isTooMuch = text.length > MAX_FIELD_LENGTH;
-          setWasRefused(isTooMuch);
-          if (!isTooMuch) onChangeText(text);
-        }}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          setWasRefused(false);
-          onBlur?.(event);
-        }}
+        onChangeText={changeText}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
       />
       {(message || showsCount) && (
         <View style={styles.footer}>

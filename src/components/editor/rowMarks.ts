@@ -7,10 +7,13 @@ const STUCK_BECAUSE = {
 };
 
 /** What a failed Make Puzzle has to say about one word and its clue. */
-export function rowMarks(setback: Setback | null, word: string): { word?: string; clue?: string } {
+export function rowMarks(
+  setback: Setback | null,
+  word: string,
+): { word?: string; clue?: string } | null {
   if (setback?.kind === 'noInterlock' && setback.words.includes(word)) {
     return { word: STUCK_BECAUSE[setback.cause] };
   }
   const tooLong = setback?.kind === 'overflow' && setback.clues.find((clue) => clue.word === word);
-  return tooLong ? { clue: `Prints on ${counted(tooLong.lines, 'line')}` } : {};
+  return tooLong ? { clue: `Prints on ${counted(tooLong.lines, 'line')}` } : null;
 }

@@ -18,9 +18,7 @@ export function useMakePuzzle(
 
   function showFirstMarkedRow() {
     const { setback } = maker.getState();
-    const first = lists
-      .get(listId)
-      .entries.find(({ word }) => Object.keys(rowMarks(setback, word)).length > 0);
+    const first = lists.get(listId).entries.find(({ word }) => rowMarks(setback, word));
     // The message takes room from the list, so the row is measured once that has been drawn.
     if (first) requestAnimationFrame(() => scroller.show(first.id, 'top'));
   }

@@ -27,7 +27,11 @@ export function useRowActions(listId: string) {
     lists.edit(listId, insertEntry(entry));
   }
 
-  function remove(entry: Entry, position: number) {
+  function remove(entryId: string) {
+    const { entries } = lists.get(listId);
+    const position = entries.findIndex(({ id }) => id === entryId);
+    const entry = entries[position];
+    if (!entry) return;
     services.haptics.tap();
     setAddedId(undefined);
     lists.edit(listId, removeEntry(entry.id));
