@@ -8,6 +8,7 @@ async function openPreview(overrides) {
   const app = await renderApp(overrides);
   await tap('Load sample', 'Make Puzzle');
   await screen.findByText('Preview');
+  await wait(1000);
   return app;
 }
 

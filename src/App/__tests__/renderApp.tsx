@@ -4,6 +4,9 @@ import { createFakeDevice } from '@/stores/__tests__/fakeDevice';
 
 import { App } from '../App';
 
+// Slower than a double tap, and quicker than the autosave.
+const TAP_PAUSE_MS = 400;
+
 /** Renders the whole app on a fake device. The returned `viewer()` has the PDF viewer's props. */
 export async function renderApp(overrides = {}, device = createFakeDevice()) {
   const PdfViewer = jest.fn(() => null);
@@ -21,6 +24,6 @@ export const type = (label, text) => fireEvent.changeText(field(label), text);
 export async function tap(...names) {
   for (const name of names) {
     fireEvent.press(button(name));
-    await wait(0);
+    await wait(TAP_PAUSE_MS);
   }
 }

@@ -2,14 +2,19 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { shared } from '@/styles/shared';
 import { colors, space } from '@/styles/tokens';
+
+// The second half of a double tap on the last screen's button would land on one of these.
+const DEAF_AT_FIRST_MS = 350;
 
 /** A screen's messages and buttons, within reach of the thumb. */
 export function ActionBar({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
+  const isListening = useHasElapsed(DEAF_AT_FIRST_MS);
   return (
-    <View style={[styles.bar, { paddingBottom: bottom }]}>
+    <View style={[styles.bar, { paddingBottom: bottom }, !isListening && styles.deaf]}>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="always"
@@ -34,6 +39,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.cardEdge,
   },
+  deaf: { pointerEvents: 'none' },
   content: { gap: space.s, paddingHorizontal: space.gutter, paddingVertical: space.m },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
 });
