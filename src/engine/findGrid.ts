@@ -1,25 +1,41 @@
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { delay } from 'es-toolkit/promise/delay';
+
 import type { Grid, Layout } from '@/model/grid';
 import { MAX_GRID_SIDE } from '@/model/limits';
 import type { PageFit } from '@/model/pageFit';
-import { buildLayout } from './buildLayout';
+
 import { isolatedWords } from './isolatedWords';
+import { NOTHING_PLACED, type Brief, type Judged } from './judge';
 import { numberGrid } from './numberGrid';
 import { seededRandom } from './random';
+import { search } from './search';
 
 export const SEARCH_BUDGET_MS = 3000;
-const SLICE_MS = 30;
-const STEPS_PER_WORD = 300;
 
-export interface SearchRequest {
+/** Each pause costs a phone up to a frame, so shorter slices would waste much of the budget. */
+const SLICE_MS = 30;
+
+/**
+ * The search ends after this many steps without a better layout, times the cube of the word
+ * count: a blink for four words, and more than the budget for twenty.
+ */
+const PATIENCE = 22;
+/** A refusal is worse than a grid one row too large, so it takes this much longer to give up. */
+const PATIENCE_BEFORE_REFUSING = 6 * PATIENCE;
+
+const ENDLESS_PAGE: PageFit = { squareSize: () => 1, minSquareSize: 1, maxRows: MAX_GRID_SIDE };
+
+interface SearchRequest {
   /** Cleaned and distinct. */
   words: readonly string[];
+  /** The same seed and number of steps give the same grid. */
   seed: number;
   budgetMs?: number;
+  /** A step lays one word on one board. */
   maxSteps?: number;
   signal?: AbortSignal;
   page?: PageFit;
+  /** Layouts already shown. The result is none of them, and unlike them if it can be. */
   avoid?: readonly Layout[];
 }
 
@@ -30,42 +46,56 @@ export type SearchResult =
   | { kind: 'noOther' }
   | { kind: 'cancelled' };
 
-export async function findGrid(request: SearchRequest): Promise<SearchResult> {
-  const { words, seed, signal, page, avoid = [], budgetMs = SEARCH_BUDGET_MS } = request;
-  const { maxSteps = words.length * STEPS_PER_WORD } = request;
+/** Runs the search in slices, between which the screen can draw and a Cancel can arrive. */
+export async function findGrid({
+  words,
+  seed,
+  budgetMs = SEARCH_BUDGET_MS,
+  maxSteps = Infinity,
+  signal,
+  page = ENDLESS_PAGE,
+  avoid = [],
+}: SearchRequest): Promise<SearchResult> {
   const isolated = isolatedWords(words);
   if (isolated.length > 0) return { kind: 'noInterlock', words: isolated, cause: 'noSharedLetter' };
 
-  const random = seededRandom(seed);
-  const sideFrom = (least: number) => least + Math.floor(random() * (MAX_GRID_SIDE + 1 - least));
-  const spots = ({ placements }: Layout) =>
-    placements.map(({ word, row, col, direction }) => [word, row, col, direction].join()).sort();
-  const [longest, ...rest] = [...words].sort((a, b) => b.length - a.length);
   const deadline = performance.now() + budgetMs;
-  let leftOut = [...words];
-  let best: Layout | undefined;
-  let flattest: Layout | undefined;
-  for (let step = 0; step < maxSteps && performance.now() < deadline;) {
-    for (
-      const end = performance.now() + SLICE_MS;
-      step < maxSteps && performance.now() < end;
-      step++
-    ) {
-      rest.push(...rest.splice(Math.floor(random() * rest.length), 1));
-      const layout = buildLayout([longest, ...rest], sideFrom(2), sideFrom(longest.length), random);
-      const missing = words.filter((word) => !layout.placements.some((p) => p.word === word));
-      if (missing.length < leftOut.length) leftOut = missing;
-      if (missing.length > 0) continue;
-      if (!flattest || layout.rows < flattest.rows) flattest = layout;
-      if (best && layout.rows * layout.cols >= best.rows * best.cols) continue;
-      if (page && page.squareSize(layout) < page.minSquareSize) continue;
-      if (!avoid.some((other) => isEqual(spots(other), spots(layout)))) best = layout;
-    }
+  const brief = { words, page, avoid };
+  const steps = search(brief, seededRandom(seed));
+  let leader = NOTHING_PLACED;
+  let step = 0;
+  let lastStep = maxSteps;
+
+  do {
     await delay(0);
     if (signal?.aborted) return { kind: 'cancelled' };
-  }
-  if (best) return { kind: 'grid', grid: numberGrid(best) };
+
+    const sliceEnd = Math.min(performance.now() + SLICE_MS, deadline);
+    for (; step < lastStep && performance.now() < sliceEnd; step++) {
+      const better = steps.next().value;
+      if (!better) continue;
+      leader = better;
+      lastStep = Math.min(maxSteps, step + patienceAfter(leader) * words.length ** 3);
+    }
+  } while (step < lastStep && performance.now() < deadline);
+
+  return resultOf(leader, brief);
+}
+
+function isUsable({ verdict }: Judged): boolean {
+  return verdict === 'good' || verdict === 'familiar';
+}
+
+function patienceAfter(leader: Judged): number {
+  return isUsable(leader) ? PATIENCE : PATIENCE_BEFORE_REFUSING;
+}
+
+function resultOf(leader: Judged, { words, avoid }: Brief): SearchResult {
+  const { layout, verdict } = leader;
+  if (isUsable(leader)) return { kind: 'grid', grid: numberGrid(layout) };
   if (avoid.length > 0) return { kind: 'noOther' };
-  if (flattest) return { kind: 'doesNotFit', flattest: numberGrid(flattest) };
+  if (verdict === 'tooTall') return { kind: 'doesNotFit', flattest: numberGrid(layout) };
+
+  const leftOut = words.filter((word) => !layout.placements.some((placed) => placed.word === word));
   return { kind: 'noInterlock', words: leftOut, cause: 'leftOut' };
 }

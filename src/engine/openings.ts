@@ -1,0 +1,85 @@
+// The two boards that an attempt can start from.
+import { DIRECTIONS, type Direction } from '@/model/grid';
+
+import { emptyBoard, fill, isClear, place, type Board } from './board';
+import type { Frame } from './frames';
+import { gainOf, worthOf } from './gain';
+import { maskOf, type Piece } from './pieces';
+import { between, pick, type Random } from './random';
+import { boundsOf, emptyLines, spotFrom, type Spot } from './spots';
+
+/** A repair tears out up to this share of the words, and with them those that hung on them. */
+const TORN_SHARE = 0.35;
+/** Long and urgent words make the best first words: twice the worth is 16 times the chance. */
+const FIRST_WORD_POWER = 4;
+
+/** An empty board whose moves are all the positions of one word. */
+export function freshBoard(pieces: readonly Piece[], frame: Frame, random: Random): Board {
+  const board = emptyBoard(frame, maskOf(pieces), random);
+  const piece = pick(random, pieces, (candidate) => worthOf(candidate) ** FIRST_WORD_POWER);
+  for (const direction of DIRECTIONS) {
+    for (let row = 0; row < frame.rows; row++) {
+      for (let col = 0; col < frame.cols; col++) {
+        const spot = spotInside(frame, piece, direction, row, col);
+        if (spot) board.moves.push({ spot, gain: gainOf(board, spot) });
+      }
+    }
+  }
+  return board;
+}
+
+/** What is left of a layout after it is moved into the frame and a few words are torn out. */
+export function tornBoard(
+  pieces: readonly Piece[],
+  spots: readonly Spot[],
+  frame: Frame,
+  random: Random,
+): Board {
+  const rest = slideInto(frame, spots, random);
+  for (let toTear = random() * TORN_SHARE * rest.length; toTear > 0; toTear--) {
+    rest.splice(between(random, 0, rest.length - 1), 1);
+  }
+  if (rest.length === 0) return freshBoard(pieces, frame, random);
+
+  const kept = joinedToFirst(rest);
+  const missing = maskOf(pieces) & ~maskOf(kept.map(({ piece }) => piece));
+  return kept.reduce(place, emptyBoard(frame, missing, random));
+}
+
+/** Moves a layout to a random place in the frame, and drops the words that stick out. */
+function slideInto(frame: Frame, spots: readonly Spot[], random: Random): Spot[] {
+  const { top, left, rows, cols } = boundsOf(spots);
+  const down = between(random, 0, frame.rows - rows) - top;
+  const right = between(random, 0, frame.cols - cols) - left;
+  return spots
+    .map(({ piece, direction, row, col }) =>
+      spotInside(frame, piece, direction, row + down, col + right),
+    )
+    .filter((spot) => spot !== undefined);
+}
+
+function spotInside(frame: Frame, piece: Piece, direction: Direction, row: number, col: number) {
+  const startsInside = row >= 0 && col >= 0 && row < frame.rows && col < frame.cols;
+  const room = direction === 'across' ? frame.cols - col : frame.rows - row;
+  return startsInside && piece.word.length <= room
+    ? spotFrom(piece, direction, row, col)
+    : undefined;
+}
+
+/**
+ * The first spot and those that can be added to it one by one. That leaves out islands, and also
+ * one of two words that lie side by side now that the word through both is gone.
+ */
+function joinedToFirst(spots: readonly Spot[]): Spot[] {
+  const filled = emptyLines();
+  const waiting = [...spots];
+  const joined: Spot[] = [];
+  for (let next = 0; next >= 0;) {
+    const spot = waiting[next];
+    waiting.splice(next, 1);
+    joined.push(spot);
+    fill(filled, spot);
+    next = waiting.findIndex((other) => filled[other.line] & other.span && isClear(filled, other));
+  }
+  return joined;
+}
