@@ -1,23 +1,26 @@
 import { range } from 'es-toolkit/math/range';
 
+import type { Layout } from '@/model/grid';
 import { MAX_GRID_SIDE } from '@/model/limits';
 
 import type { Brief, Judged } from './judge';
 import { between, pick, type Random } from './random';
 
-/** Columns per row. Frames near square pack best, and wide ones print larger than tall ones. */
+/** Columns per row. The longest word lies across, so frames a little wide pack best. */
 const BEST_SHAPE = 1.3;
 /** How far, as a logarithm, the usual frame strays from that. Any shape gets an occasional turn. */
 const SHAPE_SPREAD = 0.45;
+/** Favours usual shapes and those that print large: 22 pt comes up half as often as 28 pt. */
+const SHAPE_POWER = 3;
 /** Favours frames that use all the area allowed: one 6% short of it comes up half as often. */
 const ROOMINESS_POWER = 12;
 /** How often a frame may equal the leader's area, to look for more crossings or larger squares. */
 const TIE_SHARE = 0.1;
 
+export type Size = Pick<Layout, 'rows' | 'cols'>;
+
 /** The rectangle that an attempt must stay inside. */
-export interface Frame {
-  rows: number;
-  cols: number;
+export interface Frame extends Size {
   /** Whether to give up on a board as soon as its clues overflow the page. */
   mustFitPage: boolean;
 }
@@ -44,26 +47,25 @@ export function nextFrame(brief: Brief, { verdict, layout }: Judged, random: Ran
     case 'repeat':
       return fullWidth(maxRows, true);
     case 'familiar':
-      return random() < 0.5 ? fullWidth(maxRows, true) : frameWithin(area, brief, random);
+      return random() < 0.5 ? fullWidth(maxRows, true) : frameWithin(area, brief, layout, random);
     case 'good':
-      return frameWithin(random() < TIE_SHARE ? area : area - 1, brief, random);
+      return frameWithin(random() < TIE_SHARE ? area : area - 1, brief, layout, random);
   }
 }
 
-function frameWithin(area: number, brief: Brief, random: Random): Frame {
-  const lengths = brief.words.map(({ length }) => length);
+function frameWithin(area: number, { words, page }: Brief, leader: Layout, random: Random): Frame {
+  const lengths = words.map(({ length }) => length);
   const longest = Math.max(...lengths);
-  const frames = range(Math.min(...lengths), brief.page.maxRows + 1)
-    .map((rows) => ({
-      rows,
-      cols: Math.min(Math.floor(area / rows), MAX_GRID_SIDE),
-      mustFitPage: true,
-    }))
+  const sizes = range(Math.min(...lengths), page.maxRows + 1)
+    .map((rows) => ({ rows, cols: Math.min(Math.floor(area / rows), MAX_GRID_SIDE) }))
     .filter(({ cols }) => cols >= longest);
-  if (frames.length === 0) return frameWithin(area + 1, brief, random);
 
-  return pick(random, frames, ({ rows, cols }) => {
-    const oddness = Math.log(cols / rows / BEST_SHAPE) / SHAPE_SPREAD;
-    return ((rows * cols) / area) ** ROOMINESS_POWER / Math.hypot(1, oddness) ** 3;
-  });
+  function appealOf({ rows, cols }: Size) {
+    const oddness = Math.hypot(1, Math.log(cols / rows / BEST_SHAPE) / SHAPE_SPREAD);
+    const squareSize = Math.max(page.squareSize({ ...leader, rows, cols }), page.minSquareSize);
+    return ((rows * cols) / area) ** ROOMINESS_POWER * (squareSize / oddness) ** SHAPE_POWER;
+  }
+
+  const { rows, cols } = sizes.length > 0 ? pick(random, sizes, appealOf) : leader;
+  return { rows, cols, mustFitPage: true };
 }

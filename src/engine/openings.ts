@@ -1,29 +1,31 @@
 // The two boards that an attempt can start from.
-import { DIRECTIONS, type Direction } from '@/model/grid';
+import type { Direction } from '@/model/grid';
 
 import { emptyBoard, fill, isClear, place, type Board } from './board';
 import type { Frame } from './frames';
-import { gainOf, worthOf } from './gain';
+import { worthOf } from './gain';
 import { maskOf, type Piece } from './pieces';
 import { between, pick, type Random } from './random';
 import { boundsOf, emptyLines, spotFrom, type Spot } from './spots';
 
-/** A repair tears out up to this share of the words, and with them those that hung on them. */
-const TORN_SHARE = 0.35;
+/** A repair tears out up to this many words, and with them those that hung on them. */
+const MAX_TORN = 5;
+/** About as many first positions as the widest beam has room for. */
+const FIRST_POSITIONS = 60;
 /** Long and urgent words make the best first words: twice the worth is 16 times the chance. */
 const FIRST_WORD_POWER = 4;
 
-/** An empty board whose moves are all the positions of one word. */
+/** An empty board whose moves are random positions of one word. */
 export function freshBoard(pieces: readonly Piece[], frame: Frame, random: Random): Board {
   const board = emptyBoard(frame, maskOf(pieces), random);
   const piece = pick(random, pieces, (candidate) => worthOf(candidate) ** FIRST_WORD_POWER);
-  for (const direction of DIRECTIONS) {
-    for (let row = 0; row < frame.rows; row++) {
-      for (let col = 0; col < frame.cols; col++) {
-        const spot = spotInside(frame, piece, direction, row, col);
-        if (spot) board.moves.push({ spot, gain: gainOf(board, spot) });
-      }
-    }
+  // No frame is narrower than the longest word, so there is always a position.
+  while (board.moves.length < FIRST_POSITIONS) {
+    const direction = random() < 0.5 ? 'across' : 'down';
+    const [row, col] = [between(random, 0, frame.rows - 1), between(random, 0, frame.cols - 1)];
+    const spot = spotInside(frame, piece, direction, row, col);
+    // By their real gains the corners would always win, where perhaps nothing can cross the word.
+    if (spot) board.moves.push({ spot, gain: 0 });
   }
   return board;
 }
@@ -36,7 +38,7 @@ export function tornBoard(
   random: Random,
 ): Board {
   const rest = slideInto(frame, spots, random);
-  for (let toTear = random() * TORN_SHARE * rest.length; toTear > 0; toTear--) {
+  for (let toTear = between(random, 1, MAX_TORN); toTear > 0; toTear--) {
     rest.splice(between(random, 0, rest.length - 1), 1);
   }
   if (rest.length === 0) return freshBoard(pieces, frame, random);

@@ -1,7 +1,7 @@
 import type { PlacedWord } from '@/model/grid';
 
 import type { Board } from './board';
-import type { Frame } from './frames';
+import type { Frame, Size } from './frames';
 import type { Brief } from './judge';
 import { boundsOf } from './spots';
 
@@ -16,10 +16,8 @@ export function viabilityIn(frame: Frame, { words, page }: Brief): (board: Board
   const isLongestDown = ({ word, direction }: PlacedWord) =>
     word.length === longest && direction === 'down';
 
-  const fits = (
-    { rows, cols }: { rows: number; cols: number },
-    placements: readonly PlacedWord[],
-  ) => page.squareSize({ rows, cols, placements }) >= page.minSquareSize;
+  const fits = ({ rows, cols }: Size, placements: readonly PlacedWord[]) =>
+    page.squareSize({ rows, cols, placements }) >= page.minSquareSize;
   // Short clues fit even all in one column, and then the page need not be asked at every step.
   const allAcross = words.map((word): PlacedWord => ({
     word,
