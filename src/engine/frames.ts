@@ -8,14 +8,19 @@ import { between, pick, type Random } from './random';
 
 /** Columns per row. The longest word lies across, so frames a little wide pack best. */
 const BEST_SHAPE = 1.3;
-/** How far, as a logarithm, the usual frame strays from that. Any shape gets an occasional turn. */
-const SHAPE_SPREAD = 0.45;
-/** Favours usual shapes and those that print large: 22 pt comes up half as often as 28 pt. */
-const SHAPE_POWER = 3;
+/**
+ * Divided by the word count, how far the usual frame strays from that, as a logarithm. The best
+ * layout of three words can have any shape, while that of twenty is seldom long and thin.
+ */
+const SHAPE_SPREAD = 8;
+/** Favours frames that print large: one with 22 pt squares comes up half as often as with 28 pt. */
+const SQUARE_SIZE_POWER = 3;
 /** Favours frames that use all the area allowed: one 6% short of it comes up half as often. */
 const ROOMINESS_POWER = 12;
 /** How often a frame may equal the leader's area, to look for more crossings or larger squares. */
 const TIE_SHARE = 0.1;
+/** While nothing fits the page, the share of frames that could. The rest seek a nearer miss. */
+const FITTING_SHARE = 0.75;
 
 export type Size = Pick<Layout, 'rows' | 'cols'>;
 
@@ -40,8 +45,7 @@ export function nextFrame(brief: Brief, { verdict, layout }: Judged, random: Ran
       // Whether the words interlock is settled first, whatever the page says.
       return fullWidth(MAX_GRID_SIDE, false);
     case 'tooTall':
-      // Half of the time goes to a layout that fits, half to a nearer miss in case none does.
-      return maxRows > 0 && random() < 0.5
+      return maxRows > 0 && random() < FITTING_SHARE
         ? fullWidth(between(random, Math.min(layout.rows - 1, maxRows), maxRows), true)
         : fullWidth(between(random, layout.rows - 1, layout.rows), false);
     case 'repeat':
@@ -61,9 +65,10 @@ function frameWithin(area: number, { words, page }: Brief, leader: Layout, rando
     .filter(({ cols }) => cols >= longest);
 
   function appealOf({ rows, cols }: Size) {
-    const oddness = Math.hypot(1, Math.log(cols / rows / BEST_SHAPE) / SHAPE_SPREAD);
+    const oddness = (Math.log(cols / rows / BEST_SHAPE) * words.length) / SHAPE_SPREAD;
     const squareSize = Math.max(page.squareSize({ ...leader, rows, cols }), page.minSquareSize);
-    return ((rows * cols) / area) ** ROOMINESS_POWER * (squareSize / oddness) ** SHAPE_POWER;
+    const roominess = (rows * cols) / area;
+    return (roominess ** ROOMINESS_POWER * squareSize ** SQUARE_SIZE_POWER) / (1 + oddness ** 2);
   }
 
   const { rows, cols } = sizes.length > 0 ? pick(random, sizes, appealOf) : leader;

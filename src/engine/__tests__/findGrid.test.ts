@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math/range';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { allLayouts } from './bruteForce';
 import { draw, expectCrossword, measure } from './checker';

@@ -1,5 +1,5 @@
 // Model-written lists, and searches that count steps so that the machine's speed plays no part.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SAMPLE_ENTRIES } from '@/model/sample';
 
