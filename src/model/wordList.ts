@@ -71,7 +71,10 @@ export function hasSameText(a: ListText, b: ListText) {
   );
 }
 
-export function isLayoutOf(list: ListText, { placements }: Layout) {
+export function isLayoutOf(
+  list: ListText,
+  { placements }: { placements: readonly { word: string }[] },
+) {
   const words = wordsOf(list);
   return words.length === placements.length && placements.every(({ word }) => words.includes(word));
 }

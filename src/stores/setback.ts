@@ -1,9 +1,11 @@
 import { isolatedWords } from '@/engine/isolatedWords';
-import type { Grid, Layout } from '@/model/grid';
+import type { Grid } from '@/model/grid';
 import { errorsOf } from '@/model/validation';
 import { filledEntries, isLayoutOf, printedText, wordsOf, type ListText } from '@/model/wordList';
 import { findOverflow, type Overflow } from '@/page/findOverflow';
+import { likelyOutlineOf } from '@/page/likelyOutlineOf';
 import { measureSheet, type Sheet } from '@/page/measureSheet';
+import type { Outline } from '@/page/room';
 
 export type SeededGrid = Grid & { seed: number };
 
@@ -17,13 +19,14 @@ interface NoInterlock {
 /** Why the last attempt gave no new PDF. */
 export type Setback =
   | NoInterlock
-  | ({ kind: 'overflow'; layout?: Layout } & Overflow)
+  | ({ kind: 'overflow'; outline: Outline } & Overflow)
   | { kind: 'pdfFailed'; grid: SeededGrid }
   | { kind: 'noOther' };
 
-export function overflowSetback(sheet: Sheet, layout?: Layout): Setback | null {
-  const overflow = findOverflow(sheet, layout);
-  return overflow && { kind: 'overflow', layout, ...overflow };
+/** Without an outline, only clues that fit under no grid at all are a setback. */
+export function overflowSetback(sheet: Sheet, outline?: Outline): Setback | null {
+  const overflow = findOverflow(sheet, outline);
+  return overflow && { kind: 'overflow', outline: outline ?? likelyOutlineOf(sheet), ...overflow };
 }
 
 function wordsStillStuck({ words, cause, searched }: NoInterlock, list: ListText) {
@@ -54,9 +57,9 @@ export function setbackAfterEdit(setback: Setback, list: ListText): Setback | nu
     case 'overflow': {
       // Halfway through rewriting a row there is nothing sound to measure.
       if (errorsOf(list)) return setback;
-      const layout =
-        setback.layout && isLayoutOf(list, setback.layout) ? setback.layout : undefined;
-      return overflowSetback(measureSheet(printedText(list)), layout);
+      const sheet = measureSheet(printedText(list));
+      const { outline } = setback;
+      return overflowSetback(sheet, isLayoutOf(list, outline) ? outline : likelyOutlineOf(sheet));
     }
     case 'pdfFailed':
       return isLayoutOf(list, setback.grid) ? setback : null;

@@ -26,7 +26,7 @@ export function SetbackNotice({ listId, onRetry }: { listId: string; onRetry(): 
         <Notice
           tone="caution"
           message="Clues don't fit on one page — shorten some clues"
-          detail={`About ${counted(setback.excessLines, 'line')} too long. The longest are marked.`}
+          detail={`About ${counted(setback.excessLines, 'line')} too long. ${setback.clues.length > 0 ? 'The longest are marked.' : 'Try removing a word.'}`}
         />
       );
     case 'pdfFailed':
