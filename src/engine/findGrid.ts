@@ -5,8 +5,9 @@ import { MAX_GRID_SIDE } from '@/model/limits';
 import type { PageFit } from '@/model/pageFit';
 
 import { isolatedWords } from './isolatedWords';
-import { NOTHING_PLACED, type Brief, type Judged } from './judge';
+import { isUsable, NOTHING_PLACED, type Brief, type Judged } from './judge';
 import { numberGrid } from './numberGrid';
+import { patienceAfter } from './patience';
 import { seededRandom } from './random';
 import { search } from './search';
 
@@ -14,13 +15,6 @@ export const SEARCH_BUDGET_MS = 3000;
 
 /** Each pause costs a phone up to a frame, so shorter slices would waste much of the budget. */
 const SLICE_MS = 30;
-
-/** The search ends after this many steps without a better layout. They take only a blink. */
-const MIN_PATIENCE = 3000;
-/** Times the cube of the word count, it adds little for eight words and all the budget for 20. */
-const PATIENCE_GROWTH = 20;
-/** A refusal is worse than a grid one row too large, so it takes this many times as long. */
-const REFUSAL_PATIENCE_FACTOR = 4;
 
 const ENDLESS_PAGE: PageFit = { squareSize: () => 1, minSquareSize: 1, maxRows: MAX_GRID_SIDE };
 
@@ -74,20 +68,11 @@ export async function findGrid({
       const better = steps.next().value;
       if (!better) continue;
       leader = better;
-      lastStep = Math.min(maxSteps, step + patienceAfter(leader, words.length));
+      lastStep = Math.min(maxSteps, step + patienceAfter(leader, words));
     }
   } while (step < lastStep && performance.now() < deadline);
 
   return resultOf(leader, brief);
-}
-
-function isUsable({ verdict }: Judged): boolean {
-  return verdict === 'good' || verdict === 'familiar';
-}
-
-function patienceAfter(leader: Judged, wordCount: number): number {
-  const steps = MIN_PATIENCE + PATIENCE_GROWTH * wordCount ** 3;
-  return isUsable(leader) ? steps : steps * REFUSAL_PATIENCE_FACTOR;
 }
 
 function resultOf(leader: Judged, { words, avoid }: Brief): SearchResult {

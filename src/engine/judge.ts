@@ -7,7 +7,13 @@ import { crossingsOf, isSameLayout, likenessOf } from './likeness';
 const MAX_LIKENESS = 0.5;
 
 /** From best to worst. */
-const VERDICTS = ['good', 'familiar', 'repeat', 'tooTall', 'incomplete'] as const;
+const VERDICTS = [
+  'good',
+  'familiar', // much like a layout to avoid, and given only if there is nothing newer
+  'repeat', // exactly a layout to avoid
+  'tooTall', // for the page, with its clues
+  'incomplete',
+] as const;
 type Verdict = (typeof VERDICTS)[number];
 
 export interface Judged {
@@ -56,6 +62,10 @@ export function judgeOf({ words, page, avoid }: Brief): (layout: Layout) => Judg
       ? judged('familiar', likeness, ...faults)
       : judged('good', ...faults);
   };
+}
+
+export function isUsable({ verdict }: Judged): boolean {
+  return verdict === 'good' || verdict === 'familiar';
 }
 
 export function beats(challenger: Judged, leader: Judged): boolean {

@@ -10,17 +10,20 @@ import { boundsOf, emptyLines, spotFrom, type Spot } from './spots';
 
 /** A repair tears out up to this many words, and with them those that hung on them. */
 const MAX_TORN = 5;
-/** About as many first positions as the widest beam has room for. */
-const FIRST_POSITIONS = 60;
 /** Long and urgent words make the best first words: twice the worth is 16 times the chance. */
 const FIRST_WORD_POWER = 4;
 
-/** An empty board whose moves are random positions of one word. */
-export function freshBoard(pieces: readonly Piece[], frame: Frame, random: Random): Board {
+/** An empty board whose moves are so many random positions of one word. */
+export function freshBoard(
+  pieces: readonly Piece[],
+  positions: number,
+  frame: Frame,
+  random: Random,
+): Board {
   const board = emptyBoard(frame, maskOf(pieces), random);
   const piece = pick(random, pieces, (candidate) => worthOf(candidate) ** FIRST_WORD_POWER);
   // No frame is narrower than the longest word, so there is always a position.
-  while (board.moves.length < FIRST_POSITIONS) {
+  while (board.moves.length < positions) {
     const direction = random() < 0.5 ? 'across' : 'down';
     const [row, col] = [between(random, 0, frame.rows - 1), between(random, 0, frame.cols - 1)];
     const spot = spotInside(frame, piece, direction, row, col);
@@ -41,7 +44,7 @@ export function tornBoard(
   for (let toTear = between(random, 1, MAX_TORN); toTear > 0; toTear--) {
     rest.splice(between(random, 0, rest.length - 1), 1);
   }
-  if (rest.length === 0) return freshBoard(pieces, frame, random);
+  if (rest.length === 0) return freshBoard(pieces, 1, frame, random);
 
   const kept = joinedToFirst(rest);
   const missing = maskOf(pieces) & ~maskOf(kept.map(({ piece }) => piece));

@@ -26,6 +26,8 @@ const FRESH_SHARE_WHILE_INCOMPLETE = 0.02;
 /** A fresh start has every choice to make and needs a wide beam. A repair has few. */
 const FRESH_WIDTH = 3000;
 const REPAIR_WIDTH = 80;
+/** About as many positions of the first word as the wide beam has room for. */
+const FRESH_POSITIONS = 50;
 /** Points that a word gains each time it is left out: a letter's worth in four attempts. */
 const URGENCY_STEP = 25;
 /** Urgency fades by this share at each attempt, so it tops out near twelve letters' worth. */
@@ -48,7 +50,7 @@ export function* search(brief: Brief, random: Random): Generator<Judged | void, 
     for (let attempt = 0; attempt < ATTEMPTS_PER_ROUND; attempt++) {
       const startsAfresh = attempt === 0 && draft.length > 0 && random() < freshShare;
       const boards = yield* startsAfresh
-        ? beamSearch(freshBoard(pieces, frame, random), FRESH_WIDTH, isViable)
+        ? beamSearch(freshBoard(pieces, FRESH_POSITIONS, frame, random), FRESH_WIDTH, isViable)
         : beamSearch(tornBoard(pieces, draft, frame, random), REPAIR_WIDTH, isViable);
       const { spots, missing } = boards[0];
 
