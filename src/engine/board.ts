@@ -3,7 +3,7 @@
 import type { Frame } from './frames';
 import { gainOf } from './gain';
 import { between, type Random } from './random';
-import { emptyLines, FIRST_LINE, spotAt, type Spot } from './spots';
+import { emptyLines, FIRST_LINE, spotOnLine, type Spot } from './spots';
 
 /** Some words that interlock inside a frame. It never changes once `place` has returned it. */
 export interface Board {
@@ -118,7 +118,7 @@ function addMovesThrough(board: Board, placed: Spot, crossed: number) {
     for (let index = 0; index < hooks.length; index++) {
       const hook = hooks[index];
       if (hook.piece.bit & missing && hook.before <= roomBefore && hook.after <= roomAfter) {
-        const spot = spotAt(hook.piece, line, crossSquare - hook.before);
+        const spot = spotOnLine(hook.piece, line, crossSquare - hook.before);
         moves.push({ spot, gain: gainOf(board, spot) });
       }
     }

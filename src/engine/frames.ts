@@ -9,8 +9,8 @@ import { between, pick, type Random } from './random';
 /** Columns per row. The longest word lies across, so frames a little wide pack best. */
 const BEST_SHAPE = 1.3;
 /**
- * Divided by the word count, how far the usual frame strays from that, as a logarithm. The best
- * layout of three words can have any shape, while that of twenty is seldom long and thin.
+ * How far frames stray from that shape. It is divided by the word count, because the best layout
+ * of three words can have any shape, while that of twenty is seldom long and thin.
  */
 const SHAPE_SPREAD = 8;
 /** Favours frames that print large: one with 22 pt squares comes up half as often as with 28 pt. */
@@ -51,12 +51,14 @@ export function nextFrame(brief: Brief, { verdict, layout }: Judged, random: Ran
     case 'repeat':
       return fullWidth(maxRows, true);
     case 'familiar':
+      // A newer layout wins at any size; failing that, a smaller one does.
       return random() < 0.5 ? fullWidth(maxRows, true) : frameWithin(area, brief, layout, random);
     case 'good':
       return frameWithin(random() < TIE_SHARE ? area : area - 1, brief, layout, random);
   }
 }
 
+/** A random frame of at most this area, or the leader's own if the words allow none. */
 function frameWithin(area: number, { words, page }: Brief, leader: Layout, random: Random): Frame {
   const lengths = words.map(({ length }) => length);
   const longest = Math.max(...lengths);

@@ -6,7 +6,7 @@ import type { Frame } from './frames';
 import { worthOf } from './gain';
 import { maskOf, type Piece } from './pieces';
 import { between, pick, type Random } from './random';
-import { boundsOf, emptyLines, spotFrom, type Spot } from './spots';
+import { boundsOf, emptyLines, spotAt, type Spot } from './spots';
 
 /** A repair tears out up to this many words, and with them those that hung on them. */
 const MAX_TORN = 5;
@@ -66,9 +66,7 @@ function slideInto(frame: Frame, spots: readonly Spot[], random: Random): Spot[]
 function spotInside(frame: Frame, piece: Piece, direction: Direction, row: number, col: number) {
   const startsInside = row >= 0 && col >= 0 && row < frame.rows && col < frame.cols;
   const room = direction === 'across' ? frame.cols - col : frame.rows - row;
-  return startsInside && piece.word.length <= room
-    ? spotFrom(piece, direction, row, col)
-    : undefined;
+  return startsInside && piece.word.length <= room ? spotAt(piece, direction, row, col) : undefined;
 }
 
 /**

@@ -1,9 +1,9 @@
 import { isUsable, type Judged } from './judge';
 
-/** Enough steps to exhaust a list of up to four words, and over in a blink. */
+/** Enough steps to find the best layout of up to four words, and over in a blink. */
 const MIN_STEPS = 3000;
 /** Gives eight ordinary words about a fifth of a second, and twenty most of the budget. */
-const STEPS_PER_DIFFICULTY = 5;
+const STEPS_PER_DIFFICULTY = 6;
 /** A refusal is worse than a grid one row too large, so it takes this many times as long. */
 const REFUSAL_FACTOR = 4;
 

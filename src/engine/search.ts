@@ -48,6 +48,7 @@ export function* search(brief: Brief, random: Random): Generator<Judged | void, 
     const freshShare = leader.verdict === 'incomplete' ? FRESH_SHARE_WHILE_INCOMPLETE : FRESH_SHARE;
 
     for (let attempt = 0; attempt < ATTEMPTS_PER_ROUND; attempt++) {
+      // The very first attempt is a repair of nothing: its narrow beam gives a grid at once.
       const startsAfresh = attempt === 0 && draft.length > 0 && random() < freshShare;
       const boards = yield* startsAfresh
         ? beamSearch(freshBoard(pieces, FRESH_POSITIONS, frame, random), FRESH_WIDTH, isViable)
@@ -58,6 +59,7 @@ export function* search(brief: Brief, random: Random): Generator<Judged | void, 
       if (attempt === 0 || worth(spots) >= worth(draft) - MAX_SETBACK * random()) draft = spots;
       urge(pieces, missing);
 
+      // Among complete boards, the one with the best score need not be the smallest.
       for (const board of missing ? [boards[0]] : boards) {
         const challenger = judge(layoutOf(board.spots));
         if (beats(challenger, leader)) leader = challenger;

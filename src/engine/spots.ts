@@ -34,7 +34,7 @@ export interface Spot extends PlacedWord {
   hash: number;
 }
 
-export function spotAt(piece: Piece, line: number, start: number): Spot {
+export function spotOnLine(piece: Piece, line: number, start: number): Spot {
   const key = (line << 5) | start;
   let spot = piece.spots.get(key);
   if (!spot) piece.spots.set(key, (spot = makeSpot(piece, line, start, key)));
@@ -63,9 +63,9 @@ function makeSpot(piece: Piece, line: number, start: number, key: number): Spot 
   };
 }
 
-export function spotFrom(piece: Piece, direction: Direction, row: number, col: number): Spot {
+export function spotAt(piece: Piece, direction: Direction, row: number, col: number): Spot {
   const [line, start] = direction === 'across' ? [row, col] : [col, row];
-  return spotAt(piece, FIRST_LINE[direction] + line, start);
+  return spotOnLine(piece, FIRST_LINE[direction] + line, start);
 }
 
 /** The smallest rectangle around the spots. */

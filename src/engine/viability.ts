@@ -3,36 +3,33 @@ import type { PlacedWord } from '@/model/grid';
 import type { Board } from './board';
 import type { Frame, Size } from './frames';
 import type { Brief } from './judge';
-import { boundsOf } from './spots';
+import { boundsOf, type Spot } from './spots';
 
-/**
- * A test for boards that no further word can redeem: those on which every longest word runs down,
- * and those whose clues already overflow. Dropping the second kind steers long clues to whichever
- * column has room for them.
- */
-export function viabilityIn(frame: Frame, { words, page }: Brief): (board: Board) => boolean {
+type Test = (spots: readonly Spot[]) => boolean;
+
+/** A test that fails a board as soon as no further word could redeem it. */
+export function viabilityIn(frame: Frame, brief: Brief): (board: Board) => boolean {
+  const hasEveryLongestDown = everyLongestDown(brief);
+  const overflows = overflowIn(frame, brief);
+  return ({ spots }) => !hasEveryLongestDown(spots) && !overflows(spots);
+}
+
+function everyLongestDown({ words }: Brief): Test {
   const longest = Math.max(...words.map(({ length }) => length));
-  const longestCount = words.filter(({ length }) => length === longest).length;
-  const isLongestDown = ({ word, direction }: PlacedWord) =>
+  const count = words.filter(({ length }) => length === longest).length;
+  const isLongestDown = ({ word, direction }: Spot) =>
     word.length === longest && direction === 'down';
+  // Only the word just laid can have made it so.
+  return (spots) =>
+    isLongestDown(spots[spots.length - 1]) && spots.filter(isLongestDown).length === count;
+}
 
-  const fits = ({ rows, cols }: Size, placements: readonly PlacedWord[]) =>
-    page.squareSize({ rows, cols, placements }) >= page.minSquareSize;
+/** Dropping the boards whose clues already overflow steers each word to a column with room. */
+function overflowIn(frame: Frame, { words, page }: Brief): Test {
+  const overflows = ({ rows, cols }: Size, placements: readonly PlacedWord[]) =>
+    page.squareSize({ rows, cols, placements }) < page.minSquareSize;
   // Short clues fit even all in one column, and then the page need not be asked at every step.
-  const allAcross = words.map((word): PlacedWord => ({
-    word,
-    row: 0,
-    col: 0,
-    direction: 'across',
-  }));
-  const mayOverflow = frame.mustFitPage && !fits(frame, allAcross);
-
-  return ({ spots }) => {
-    if (
-      isLongestDown(spots[spots.length - 1]) &&
-      spots.filter(isLongestDown).length === longestCount
-    )
-      return false;
-    return !mayOverflow || fits(boundsOf(spots), spots);
-  };
+  const allAcross = words.map((word) => ({ word, row: 0, col: 0, direction: 'across' as const }));
+  const isAtRisk = frame.mustFitPage && overflows(frame, allAcross);
+  return (spots) => isAtRisk && overflows(boundsOf(spots), spots);
 }
