@@ -68,6 +68,11 @@ export function isUsable({ verdict }: Judged): boolean {
   return verdict === 'good' || verdict === 'familiar';
 }
 
+/** How loose a layout is. Ordinary words pack to about 1.6. */
+export function squaresPerLetter({ layout }: Judged, words: readonly string[]): number {
+  return (layout.rows * layout.cols) / words.join('').length;
+}
+
 export function beats(challenger: Judged, leader: Judged): boolean {
   const first = challenger.faults.findIndex((fault, index) => fault !== leader.faults[index]);
   return first >= 0 && challenger.faults[first] < leader.faults[first];

@@ -1,4 +1,4 @@
-import { isUsable, type Judged } from './judge';
+import { isUsable, squaresPerLetter, type Judged } from './judge';
 
 /** Enough steps to find the best layout of up to four words, and over in a blink. */
 const MIN_STEPS = 3000;
@@ -12,9 +12,7 @@ const REFUSAL_FACTOR = 4;
  * loose grid is likelier than a dense one to be hiding a better one.
  */
 export function patienceAfter(leader: Judged, words: readonly string[]): number {
-  const { rows, cols } = leader.layout;
-  const squaresPerLetter = (rows * cols) / words.join('').length;
-  const difficulty = (words.length * squaresPerLetter) ** 3;
-  const steps = MIN_STEPS + STEPS_PER_DIFFICULTY * difficulty;
+  const difficulty = (words.length * squaresPerLetter(leader, words)) ** 3;
+  const steps = Math.max(MIN_STEPS, STEPS_PER_DIFFICULTY * difficulty);
   return isUsable(leader) ? steps : steps * REFUSAL_FACTOR;
 }

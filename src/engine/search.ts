@@ -10,7 +10,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { beamSearch } from './beam';
 import { nextFrame } from './frames';
 import { worthOf } from './gain';
-import { beats, judgeOf, NOTHING_PLACED, type Brief, type Judged } from './judge';
+import { beats, judgeOf, NOTHING_PLACED, squaresPerLetter, type Brief, type Judged } from './judge';
 import { freshBoard, tornBoard } from './openings';
 import { piecesOf, type Piece } from './pieces';
 import type { Random } from './random';
@@ -22,7 +22,9 @@ const ATTEMPTS_PER_ROUND = 8;
 /** The share of rounds that start from an empty board, which is what packs ordinary words best. */
 const FRESH_SHARE = 0.5;
 /** Words that barely interlock need long chains of repairs, and a fresh start breaks the chain. */
-const FRESH_SHARE_WHILE_INCOMPLETE = 0.02;
+const STUBBORN_FRESH_SHARE = 0.02;
+/** Such words, rhymes above all, show in a best layout with more squares per letter than this. */
+const STUBBORN_LOOSENESS = 2.3;
 /** A fresh start has every choice to make and needs a wide beam. A repair has few. */
 const FRESH_WIDTH = 3000;
 const REPAIR_WIDTH = 80;
@@ -45,7 +47,7 @@ export function* search(brief: Brief, random: Random): Generator<Judged | void, 
   for (;;) {
     const frame = nextFrame(brief, leader, random);
     const isViable = viabilityIn(frame, brief);
-    const freshShare = leader.verdict === 'incomplete' ? FRESH_SHARE_WHILE_INCOMPLETE : FRESH_SHARE;
+    const freshShare = isStubborn(leader, brief) ? STUBBORN_FRESH_SHARE : FRESH_SHARE;
 
     for (let attempt = 0; attempt < ATTEMPTS_PER_ROUND; attempt++) {
       // The very first attempt is a repair of nothing: its narrow beam gives a grid at once.
@@ -68,6 +70,10 @@ export function* search(brief: Brief, random: Random): Generator<Judged | void, 
       if (!missing) break;
     }
   }
+}
+
+function isStubborn(leader: Judged, { words }: Brief): boolean {
+  return leader.verdict === 'incomplete' || squaresPerLetter(leader, words) > STUBBORN_LOOSENESS;
 }
 
 function worth(spots: readonly Spot[]): number {
