@@ -30,6 +30,13 @@
       [aria-label^='Reorder'] {
         touch-action: none !important;
       }
+      /* As a flex box, the Editor's list takes Chromium four times as long to lay out per keystroke. */
+      form {
+        display: block !important;
+      }
+      form > * {
+        margin-inline: auto !important;
+      }
     </style>
   </head>
   <body>

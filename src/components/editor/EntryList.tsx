@@ -43,6 +43,7 @@ export function EntryList({ listId, scroller, addedId, onDelete }: Props) {
     <View ref={viewport} onLayout={scroller.showFollowed} style={shared.fill}>
       <DraggableFlatList
         ref={list}
+        role="form"
         data={entryIds}
         keyExtractor={(id) => id}
         renderItem={({ item, drag, isActive }) => (

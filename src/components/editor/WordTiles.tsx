@@ -8,21 +8,26 @@ import { Text } from '../common/Text';
 // A pasted paragraph would otherwise become thousands of tiles.
 const MAX_TILES = MAX_WORD_LENGTH * 2;
 
+function LetterTile({ letter, isInvalid }: { letter: string; isInvalid: boolean }) {
+  return (
+    <Text
+      variant="label"
+      color={isInvalid ? 'error' : 'text'}
+      centred
+      style={[styles.tile, isInvalid && styles.invalid]}
+    >
+      {letter}
+    </Text>
+  );
+}
+
 /** The cleaned word, as it will stand in the grid. */
 export function WordTiles({ word, isInvalid }: { word: string; isInvalid: boolean }) {
   const letters = word.length > MAX_TILES ? `${word.slice(0, MAX_TILES - 1)}…` : word;
   return (
     <View accessible role="img" aria-label={letters} style={styles.word}>
       {[...letters].map((letter, index) => (
-        <Text
-          key={index}
-          variant="label"
-          color={isInvalid ? 'error' : 'text'}
-          centred
-          style={[styles.tile, isInvalid && styles.invalid]}
-        >
-          {letter}
-        </Text>
+        <LetterTile key={index} letter={letter} isInvalid={isInvalid} />
       ))}
     </View>
   );
