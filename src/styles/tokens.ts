@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 export const colors = {
   backdropTop: '#170733',
   backdrop: '#0b0318',
@@ -40,7 +42,7 @@ export const fonts = {
   extrabold: 'Inter_800ExtraBold',
 } as const;
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: { fontFamily: fonts.extrabold, fontSize: 26, lineHeight: 32 },
   heading: { fontFamily: fonts.extrabold, fontSize: 19, lineHeight: 24 },
   action: { fontFamily: fonts.extrabold, fontSize: 16, lineHeight: 21 },
@@ -51,7 +53,7 @@ export const typography = {
   small: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
-} as const;
+});
 
 export const space = { xs: 4, s: 8, m: 12, gutter: 16, l: 24 } as const;
 
