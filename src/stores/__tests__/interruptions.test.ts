@@ -1,5 +1,8 @@
 import { createFakeDevice, editRow, typeList } from './fakeDevice';
 
+// An interrupted app leaves timers behind, which must not outlive these tests.
+jest.useFakeTimers({ advanceTimers: 1 });
+
 const WORDS = ['cat', 'tea'];
 const editClue = (app, id) => {
   editRow(app, id, 0, { clue: 'Purrs' });
@@ -46,7 +49,6 @@ async function interrupt({ from, run }, fault, faultyWrite) {
   const restarted = createFakeDevice();
   device.records.forEach((value, key) => restarted.records.set(key, value));
   device.files.forEach((value, key) => restarted.files.set(key, value));
-  void app.lists.saveNow();
   const { newId } = app.services;
   return writes >= faultyWrite && { id, device: restarted, app: await restarted.launch({ newId }) };
 }
