@@ -2,7 +2,7 @@ import throttle from 'es-toolkit/compat/throttle';
 import { useState } from 'react';
 
 import { useStores } from '@/hooks/useStores';
-import { sharedFileName } from '@/model/sharedFileName';
+import { pdfFileName } from '@/model/pdfFileName';
 
 import type { NoticeProps } from '../common/Notice';
 
@@ -22,7 +22,7 @@ export function usePdfExport(path: string, title: string) {
   const { pdfExport } = useStores().services;
   const [notice, setNotice] = useState<NoticeProps>();
   const [tapPrint, tapShare, tapSave] = [useSingleTap(), useSingleTap(), useSingleTap()];
-  const fileName = sharedFileName(title);
+  const fileName = pdfFileName(title);
 
   const reporting = (action: Action, message: string, detail: string) => () => {
     setNotice(undefined);

@@ -7,7 +7,7 @@ const UNSAFE = /[/\\:*?"<>|%#\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
 const MAX_UNITS = 80;
 
 /** The name under which a puzzle's PDF reaches other people. */
-export function sharedFileName(title: string) {
+export function pdfFileName(title: string) {
   let name = '';
   for (const character of splitGraphemes(title.replace(UNSAFE, ' ').replace(/\s+/g, ' '))) {
     // iOS decomposes accents and Hangul on disk.

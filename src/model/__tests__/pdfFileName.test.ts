@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { sharedFileName } from '../sharedFileName';
+import { pdfFileName } from '../pdfFileName';
 
 test.each([
   ['Grandma’s 80th 🎂', 'Grandma’s 80th 🎂.pdf'],
@@ -10,7 +10,7 @@ test.each([
   ['', 'Crossword.pdf'],
   ['...', 'Crossword.pdf'],
 ])('the title %j is shared as %j', (title, name) => {
-  expect(sharedFileName(title)).toBe(name);
+  expect(pdfFileName(title)).toBe(name);
 });
 
 test('any title gives one visible file name that a file system accepts', () => {
@@ -21,7 +21,7 @@ test('any title gives one visible file name that a file system accepts', () => {
   );
   fc.assert(
     fc.property(titles, (title) => {
-      const name = sharedFileName(title);
+      const name = pdfFileName(title);
       expect(name).toMatch(/^[^./\\\0][^/\\\0]*\.pdf$/u);
       expect(new TextEncoder().encode(name.normalize('NFD')).length).toBeLessThanOrEqual(255);
     }),
