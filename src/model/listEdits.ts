@@ -59,6 +59,7 @@ export function newList(newId: () => string, now: string): WordList {
     title: '',
     entries: Array.from({ length: MIN_WORDS }, () => entryOf(newId())),
     status: 'draft',
+    lastPuzzleId: null,
     puzzle: null,
     countedTowardQuota: false,
     createdAt: now,
@@ -79,5 +80,5 @@ export function withPuzzle(
   printed: ListText,
 ): WordList & { puzzle: Puzzle } {
   const status = hasSameText(printed, list) ? 'generated' : 'stale';
-  return { ...list, puzzle, status, countedTowardQuota: true };
+  return { ...list, puzzle, lastPuzzleId: puzzle.id, status, countedTowardQuota: true };
 }

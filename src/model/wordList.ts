@@ -24,6 +24,8 @@ export interface WordList {
   entries: readonly Entry[];
   /** `stale`: the text has changed since the puzzle was printed. */
   status: 'draft' | 'generated' | 'stale';
+  lastPuzzleId: string | null;
+  /** Null also when the puzzle's record could not be read. */
   puzzle: Puzzle | null;
   countedTowardQuota: boolean;
   createdAt: string;

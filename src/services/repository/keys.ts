@@ -9,8 +9,8 @@ export const puzzleKey = (listId: string, puzzleId: string) =>
 /** The id of the list that a key belongs to, if it belongs to one. */
 export const ownerOf = (key: string) => /^list\/([^/]+)/.exec(key)?.[1];
 
-export const keysOf = ({ id, puzzle }: WordList) => [
+export const keysOf = ({ id, lastPuzzleId }: WordList) => [
   listKey(id),
   entriesKey(id),
-  ...(puzzle ? [puzzleKey(id, puzzle.id)] : []),
+  ...(lastPuzzleId ? [puzzleKey(id, lastPuzzleId)] : []),
 ];

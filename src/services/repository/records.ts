@@ -69,14 +69,14 @@ export const appStateRecord = versioned(
 );
 
 export function listData(list: WordList): z.infer<typeof listRecord>['data'] {
-  const { id, title, createdAt, updatedAt, status, puzzle, countedTowardQuota } = list;
+  const { id, title, createdAt, updatedAt, status, lastPuzzleId, countedTowardQuota } = list;
   return {
     id,
     title: title.trim() || null,
     createdAt,
     updatedAt,
     status,
-    lastPuzzleId: puzzle?.id ?? null,
+    lastPuzzleId,
     countedTowardQuota,
   };
 }

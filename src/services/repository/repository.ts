@@ -42,11 +42,10 @@ export function createRepository(storage: KeyValueStorage) {
     ]);
     if (!record || !entries) return { isWhole: false };
 
-    const { lastPuzzleId, title, ...rest } = record;
-    const list: WordList = { ...rest, title: title ?? '', entries, puzzle: null };
-    if (lastPuzzleId === null) return { list, isWhole: true };
+    const list: WordList = { ...record, title: record.title ?? '', entries, puzzle: null };
+    if (list.lastPuzzleId === null) return { list, isWhole: true };
 
-    const puzzle = await read(puzzleKey(id, lastPuzzleId), puzzleRecord).catch(() => null);
+    const puzzle = await read(puzzleKey(id, list.lastPuzzleId), puzzleRecord).catch(() => null);
     // A damaged grid can be made again, so it must not lock away the words.
     return puzzle
       ? { list: { ...list, puzzle }, isWhole: true }

@@ -78,6 +78,14 @@ describe.each([
     });
   });
 
+  test('is still there after its list is edited, in case it reads next time', async () => {
+    damage('list/pets/puzzle/p1');
+    const [list] = (await repository.loadLists()).lists;
+    await repository.saveText({ ...list, title: 'Our pets' });
+    await repository.loadLists();
+    expect(device.records.has('list/pets/puzzle/p1')).toBe(true);
+  });
+
   test.each(Object.keys(version1))(
     '(%s) is left as it is by a start, with every file',
     async (key) => {
