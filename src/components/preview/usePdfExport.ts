@@ -9,51 +9,44 @@ import type { NoticeProps } from '../common/Notice';
 // A system sheet may never report that it closed, so taps are ignored for a moment, not until then.
 const DOUBLE_TAP_MS = 1000;
 
-type Action = () => Promise<unknown>;
+interface Export {
+  run(): Promise<void>;
+  failure: { message: string; detail: string };
+}
 
-/** Returns a function that starts an action, unless it has only just started one. */
-const useSingleTap = () =>
-  useState(() =>
-    throttle((action: Action) => void action(), DOUBLE_TAP_MS, { trailing: false }),
-  )[0];
+/** A button's handler, which ignores a double tap and reports a failure. */
+function useExportButton(report: (notice?: NoticeProps) => void, { run, failure }: Export) {
+  const [unlessJustTapped] = useState(() =>
+    throttle((start: () => void) => start(), DOUBLE_TAP_MS, { trailing: false }),
+  );
+  return () =>
+    unlessJustTapped(() => {
+      report(undefined);
+      run().catch(() => report({ tone: 'error', ...failure }));
+    });
+}
 
 /** Print, Share / Save and, where the device has it, Save to files. */
 export function usePdfExport(path: string, title: string) {
   const { pdfExport } = useStores().services;
   const [notice, setNotice] = useState<NoticeProps>();
-  const [tapPrint, tapShare, tapSave] = [useSingleTap(), useSingleTap(), useSingleTap()];
   const fileName = pdfFileName(title);
 
-  const reporting = (action: Action, message: string, detail: string) => () => {
-    setNotice(undefined);
-    return action().catch(() => setNotice({ tone: 'error', message, detail }));
-  };
+  const print = useExportButton(setNotice, {
+    run: () => pdfExport.print(path),
+    failure: { message: "Couldn't start printing", detail: 'Try again, or share the PDF.' },
+  });
+  const share = useExportButton(setNotice, {
+    run: () => pdfExport.share(path, fileName),
+    failure: { message: "Couldn't share the PDF", detail: 'Check that there is free storage.' },
+  });
+  const save = useExportButton(setNotice, {
+    run: async () => {
+      const result = await pdfExport.saveToFolder?.(path, fileName);
+      if (result === 'saved') setNotice({ tone: 'done', message: 'Saved to the folder you chose' });
+    },
+    failure: { message: "Couldn't save to that folder", detail: 'Try another one.' },
+  });
 
-  async function save() {
-    const result = await pdfExport.saveToFolder?.(path, fileName);
-    if (result === 'saved') setNotice({ tone: 'done', message: 'Saved to the folder you chose' });
-  }
-
-  return {
-    notice,
-    print: () =>
-      tapPrint(
-        reporting(
-          () => pdfExport.print(path),
-          "Couldn't start printing",
-          'Try again, or share the PDF.',
-        ),
-      ),
-    share: () =>
-      tapShare(
-        reporting(
-          () => pdfExport.share(path, fileName),
-          "Couldn't share the PDF",
-          'Check that there is free storage.',
-        ),
-      ),
-    saveToFolder:
-      pdfExport.saveToFolder &&
-      (() => tapSave(reporting(save, "Couldn't save to that folder", 'Try another one.'))),
-  };
+  return { notice, print, share, saveToFolder: pdfExport.saveToFolder && save };
 }
