@@ -26,7 +26,7 @@ test('2. Word cleaning', async ({ app, page }) => {
 });
 
 test('3. Count limit', async ({ app, page }) => {
-  await storeLists(page, [VOCABULARY]);
+  await storeLists(app, [VOCABULARY]);
   await app.open();
   await app.listRow(VOCABULARY.title).click();
 
@@ -70,8 +70,8 @@ test('6. No interlock', async ({ app }) => {
   await expect(app.text('3 of 3 free puzzles left')).toBeVisible();
 });
 
-test('7. Clue overflow', async ({ app, page }) => {
-  await storeLists(page, [OVERFLOWING]);
+test('7. Clue overflow', async ({ app }) => {
+  await storeLists(app, [OVERFLOWING]);
   await app.open();
   await app.listRow('Untitled').click();
   await app.tap('Make Puzzle');
@@ -104,8 +104,8 @@ test('8. Quota', async ({ app }) => {
   await expect(app.text('Page 1 of 2')).toBeVisible();
 });
 
-test('9. Purchase', async ({ app, page }) => {
-  await storeLists(page, [PETS], { puzzlesUsed: 3 });
+test('9. Purchase', async ({ app }) => {
+  await storeLists(app, [PETS], { puzzlesUsed: 3 });
   await app.open();
   await app.listRow('Pets').click();
   await app.tap('Make Puzzle');
@@ -140,7 +140,7 @@ test('10. Stale status', async ({ app }) => {
 });
 
 test('11. Offline', async ({ app, page }) => {
-  await storeLists(page, [BIRTHDAY]);
+  await storeLists(app, [BIRTHDAY]);
   await app.open('product=offline&buy=offline&restore=offline');
   await app.listRow(BIRTHDAY.title).click();
   await app.makePuzzle();

@@ -41,7 +41,7 @@ test('a dialog holds the focus, and closes on Escape as on Android’s Back', as
   app,
   page,
 }) => {
-  await storeLists(page, [PETS]);
+  await storeLists(app, [PETS]);
   await app.open();
   await app.listRow('Pets').click();
   await app.tap('Load sample');

@@ -30,7 +30,7 @@ test('the last clue stays in view as it grows and as a keyboard takes half the s
   app,
   page,
 }) => {
-  await storeLists(page, [VOCABULARY]);
+  await storeLists(app, [VOCABULARY]);
   await app.open();
   await app.listRow(VOCABULARY.title).click();
   await app.field('Clue 20').click();
@@ -75,7 +75,7 @@ test('a word that cannot interlock is scrolled to, and its mark clears when it i
   app,
   page,
 }) => {
-  await storeLists(page, [{ rows: [...VOCABULARY.rows.slice(1), ...withPlainClues('zzz').rows] }]);
+  await storeLists(app, [{ rows: [...VOCABULARY.rows.slice(1), ...withPlainClues('zzz').rows] }]);
   await app.open();
   await app.listRow('Untitled').click();
   await app.tap('Make Puzzle');
@@ -86,11 +86,8 @@ test('a word that cannot interlock is scrolled to, and its mark clears when it i
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
-test('a swipe that is called off leaves the list, which opens again on a tap', async ({
-  app,
-  page,
-}) => {
-  await storeLists(page, [PETS]);
+test('a swipe that is called off leaves the list, which opens again on a tap', async ({ app }) => {
+  await storeLists(app, [PETS]);
   await app.open();
   await app.dragByTouch(app.listRow('Pets'), { right: -150 });
   await app.tap('Cancel');

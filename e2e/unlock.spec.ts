@@ -5,7 +5,7 @@ import { expect, test } from './support/test';
 const OFFLINE = "Can't reach the store. Try again when online.";
 
 async function reachUnlock(app, storeScript) {
-  await storeLists(app.page, [PETS], { puzzlesUsed: 3 });
+  await storeLists(app, [PETS], { puzzlesUsed: 3 });
   await app.open(storeScript);
   await app.listRow('Pets').click();
   await app.tap('Make Puzzle');

@@ -16,7 +16,7 @@ async function shootScreens(app: AppDriver, folder: string) {
   await app.open();
   await shoot('4-welcome');
 
-  await storeLists(app.page, [PETS, BIRTHDAY, VOCABULARY]);
+  await storeLists(app, [PETS, BIRTHDAY, VOCABULARY]);
   await app.open();
   await app.listRow(BIRTHDAY.title).click();
   await app.makePuzzle();
@@ -32,7 +32,7 @@ async function shootScreens(app: AppDriver, folder: string) {
 }
 
 async function shootPages(app: AppDriver) {
-  await storeLists(app.page, [VOCABULARY]);
+  await storeLists(app, [VOCABULARY]);
   await app.open();
   await app.listRow(VOCABULARY.title).click();
   await app.makePuzzle();

@@ -8,7 +8,10 @@ const GESTURE_STEPS = 20;
 
 /** Uses the app in a browser as a person would. Tests, benchmarks and screenshots share it. */
 export class AppDriver {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    readonly origin: string,
+  ) {}
 
   /** @param storeScript What the fake store will answer, such as `buy=offline`. */
   async open(storeScript = '') {

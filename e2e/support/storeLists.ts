@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from 'playwright-core';
-
 import { newList } from '@/model/listEdits';
 import { FRESH_APP_STATE, type AppState } from '@/model/quota';
 import { entryOf } from '@/model/wordList';
 import { createRepository } from '@/services/repository/repository';
 
 import type { TypedList } from '../fixtures/wordLists';
+import type { AppDriver } from './AppDriver';
 
 /** Stores drafts as if they had been typed on an earlier visit. Call it before opening the app. */
-export async function storeLists(page: Page, lists: TypedList[], appState: Partial<AppState> = {}) {
+export async function storeLists(
+  { page, origin }: AppDriver,
+  lists: TypedList[],
+  appState: Partial<AppState> = {},
+) {
   const records = new Map<string, string>();
   const repository = createRepository({
     getAllKeys: async () => [...records.keys()],
@@ -23,7 +26,7 @@ export async function storeLists(page: Page, lists: TypedList[], appState: Parti
     const entries = rows.map(([rawWord, clue]) => entryOf(randomUUID(), { rawWord, clue }));
     await repository.saveText({ ...newList(randomUUID, new Date().toISOString()), title, entries });
   }
-  await page.addInitScript((stored) => {
-    if (localStorage.length === 0) Object.assign(localStorage, stored);
-  }, Object.fromEntries(records));
+  const localStorage = [...records].map(([name, value]) => ({ name, value }));
+  // Not an init script, which would also run in Chromium's PDF viewer, where there is no storage.
+  await page.context().setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
 }

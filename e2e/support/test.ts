@@ -6,7 +6,7 @@ import { AppDriver } from './AppDriver';
 export const test = base.extend<{ app: AppDriver }>({
   app: async ({ page, context, baseURL }, runTest) => {
     const complaints: string[] = [];
-    page.on('pageerror', (error) => complaints.push(String(error)));
+    page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
     page.on('console', (message) => {
       if (['error', 'warning'].includes(message.type())) complaints.push(message.text());
     });
@@ -20,7 +20,7 @@ export const test = base.extend<{ app: AppDriver }>({
       complaints.push(`Socket to ${socket.url()}`),
     );
 
-    await runTest(new AppDriver(page));
+    await runTest(new AppDriver(page, baseURL!));
     expect(complaints).toEqual([]);
   },
 });

@@ -40,7 +40,7 @@ export const TOURS: Record<string, (app: AppDriver, look: Look) => Promise<void>
   },
 
   async 'making puzzles'(app, look) {
-    await storeLists(app.page, [
+    await storeLists(app, [
       { ...withPlainClues('Dad', 'Mom', 'Love'), title: 'Family' },
       { ...withPlainClues('planet', 'pig'), title: 'Pair' },
       OVERFLOWING,
@@ -103,7 +103,7 @@ export const TOURS: Record<string, (app: AppDriver, look: Look) => Promise<void>
   },
 
   async 'storage trouble'(app, look) {
-    await storeLists(app.page, [PETS, BIRTHDAY]);
+    await storeLists(app, [PETS, BIRTHDAY]);
     await app.page.addInitScript(() => localStorage.setItem('list/damaged', '{'));
     await app.open();
     await look('unreadable list', "Couldn't read 1 saved puzzle");

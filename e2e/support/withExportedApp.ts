@@ -12,7 +12,8 @@ export async function withExportedApp(work: (newApp: NewApp) => Promise<void>) {
   const server = await serveExport();
   try {
     await work(
-      async (options) => new AppDriver(await browser.newPage({ baseURL: server.url, ...options })),
+      async (options) =>
+        new AppDriver(await browser.newPage({ baseURL: server.url, ...options }), server.url),
     );
   } finally {
     await Promise.all([browser.close(), server.close()]);
