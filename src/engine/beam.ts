@@ -1,7 +1,7 @@
 import { place, type Board } from './board';
 
 /** Making a board takes about as long as carrying and ranking this many moves. */
-const BOARD_COST = 15;
+const BOARD_COST = 8;
 /** Enough to count the boards of a beam, or the moves of a board (20 words × 2 × 25 × 25). */
 const INDEX_BITS = 15;
 const INDEX_RANGE = 1 << INDEX_BITS;
@@ -12,6 +12,9 @@ const INDEX_RANGE = 1 << INDEX_BITS;
  *
  * The width counts work, not boards. So the beam holds few boards early, when each has hundreds
  * of moves, and many at the end, when few of them can take another word.
+ *
+ * Of boards with the same outline only the best is kept. Otherwise rhymes, which can all swap
+ * places, would fill the beam with one layout.
  */
 export function* beamSearch(
   start: Board,

@@ -2,6 +2,7 @@
 // without a JIT, `for...of` takes twice as long.
 import type { Frame } from './frames';
 import { gainOf } from './gain';
+import { hooksWithin } from './pieces';
 import { between, type Random } from './random';
 import { emptyLines, FIRST_LINE, spotOnLine, type Spot } from './spots';
 
@@ -17,7 +18,7 @@ export interface Board {
   moves: Move[];
   /** The sum of the gains so far. */
   score: number;
-  /** The same for the same spots, in whichever order they were laid. */
+  /** The same for the same outline, whichever words fill it and in whichever order they came. */
   hash: number;
   /** Random bits that all the boards of one attempt share. */
   luck: number;
@@ -63,11 +64,10 @@ export function fill(filled: number[], { word, line, span, firstCrossLine, cross
 }
 
 /** Nothing touches the word's ends, or its sides other than at a crossing: no accidental word. */
-export function isClear(filled: readonly number[], { line, span }: Spot): boolean {
+export function isClear(filled: readonly number[], { line, span, ends }: Spot): boolean {
   const here = filled[line];
   const beside = (filled[line - 1] | filled[line + 1]) & span & ~here;
-  const atEnds = here & ((span << 1) | (span >> 1)) & ~span;
-  return !(beside | atEnds);
+  return !(beside | (here & ends));
 }
 
 /** Only a move that touches the placed word needs another look. It may now cross that word too. */
@@ -96,8 +96,9 @@ function agree(a: Spot, b: Spot): boolean {
 function addMovesThrough(board: Board, placed: Spot, crossed: number) {
   const { inside, filled, missing, moves } = board;
   const { piece, start, firstCrossLine, crossSquare } = placed;
+  const { letters } = piece;
   const square = 1 << crossSquare;
-  for (let letter = 0; letter < piece.hooks.length; letter++) {
+  for (let letter = 0; letter < letters.length; letter++) {
     if ((crossed >> (start + letter)) & 1) continue;
     const line = firstCrossLine + letter;
     const others = filled[line] ^ square;
@@ -114,10 +115,11 @@ function addMovesThrough(board: Board, placed: Spot, crossed: number) {
     const roomAfter = 30 - Math.clz32(wallsAfter & -wallsAfter);
     const roomBefore = crossSquare - 32 + Math.clz32(walls & (square - 1));
     if (roomBefore + roomAfter === 0) continue;
-    const hooks = piece.hooks[letter];
+    const { hooks, pieces } = hooksWithin(letters[letter], roomBefore, roomAfter);
+    if (!(pieces & missing)) continue;
     for (let index = 0; index < hooks.length; index++) {
       const hook = hooks[index];
-      if (hook.piece.bit & missing && hook.before <= roomBefore && hook.after <= roomAfter) {
+      if (hook.piece.bit & missing) {
         const spot = spotOnLine(hook.piece, line, crossSquare - hook.before);
         moves.push({ spot, gain: gainOf(board, spot) });
       }

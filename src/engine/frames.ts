@@ -7,7 +7,7 @@ import type { Brief, Judged } from './judge';
 import { between, pick, type Random } from './random';
 
 /** Columns per row. The longest word lies across, so frames a little wide pack best. */
-const BEST_SHAPE = 1.3;
+const BEST_SHAPE = 1.4;
 /**
  * How far frames stray from that shape. It is divided by the word count, because the best layout
  * of three words can have any shape, while that of twenty is seldom long and thin.
@@ -15,8 +15,11 @@ const BEST_SHAPE = 1.3;
 const SHAPE_SPREAD = 8;
 /** Favours frames that print large: one with 22 pt squares comes up half as often as with 28 pt. */
 const SQUARE_SIZE_POWER = 3;
-/** Favours frames that use all the area allowed: one 6% short of it comes up half as often. */
-const ROOMINESS_POWER = 12;
+/**
+ * Favours frames that use all the area allowed. It is multiplied by the word count: a frame 6% short
+ * comes up half as often for eight words, and a sixth as often for twenty, which seldom fit it.
+ */
+const ROOMINESS_POWER = 1.5;
 /** How often a frame may equal the leader's area, to look for more crossings or larger squares. */
 const TIE_SHARE = 0.1;
 /** While nothing fits the page, the share of frames that could. The rest seek a nearer miss. */
@@ -69,8 +72,8 @@ function frameWithin(area: number, { words, page }: Brief, leader: Layout, rando
   function appealOf({ rows, cols }: Size) {
     const oddness = (Math.log(cols / rows / BEST_SHAPE) * words.length) / SHAPE_SPREAD;
     const squareSize = Math.max(page.squareSize({ ...leader, rows, cols }), page.minSquareSize);
-    const roominess = (rows * cols) / area;
-    return (roominess ** ROOMINESS_POWER * squareSize ** SQUARE_SIZE_POWER) / (1 + oddness ** 2);
+    const roominess = ((rows * cols) / area) ** (ROOMINESS_POWER * words.length);
+    return (roominess * squareSize ** SQUARE_SIZE_POWER) / (1 + oddness ** 2);
   }
 
   const { rows, cols } = sizes.length > 0 ? pick(random, sizes, appealOf) : leader;

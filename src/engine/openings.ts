@@ -3,13 +3,12 @@ import type { Direction } from '@/model/grid';
 
 import { emptyBoard, fill, isClear, place, type Board } from './board';
 import type { Frame } from './frames';
-import { worthOf } from './gain';
 import { maskOf, type Piece } from './pieces';
 import { between, pick, type Random } from './random';
 import { boundsOf, emptyLines, spotAt, type Spot } from './spots';
 
-/** A repair tears out up to this many words, and with them those that hung on them. */
-const MAX_TORN = 5;
+/** A repair tears out up to this share of the words, and with them those that hung on them. */
+const MAX_TORN_SHARE = 0.4;
 /** Long and urgent words make the best first words: twice the worth is 16 times the chance. */
 const FIRST_WORD_POWER = 4;
 
@@ -21,7 +20,7 @@ export function freshBoard(
   random: Random,
 ): Board {
   const board = emptyBoard(frame, maskOf(pieces), random);
-  const piece = pick(random, pieces, (candidate) => worthOf(candidate) ** FIRST_WORD_POWER);
+  const piece = pick(random, pieces, ({ worth }) => worth ** FIRST_WORD_POWER);
   // No frame is narrower than the longest word, so there is always a position.
   while (board.moves.length < positions) {
     const direction = random() < 0.5 ? 'across' : 'down';
@@ -40,15 +39,27 @@ export function tornBoard(
   frame: Frame,
   random: Random,
 ): Board {
-  const rest = slideInto(frame, spots, random);
-  for (let toTear = between(random, 1, MAX_TORN); toTear > 0; toTear--) {
-    rest.splice(between(random, 0, rest.length - 1), 1);
-  }
+  const toTear = between(random, 1, Math.ceil(pieces.length * MAX_TORN_SHARE));
+  const rest = withHole(toTear, slideInto(frame, spots, random), frame, random);
   if (rest.length === 0) return freshBoard(pieces, 1, frame, random);
 
   const kept = joinedToFirst(rest);
   const missing = maskOf(pieces) & ~maskOf(kept.map(({ piece }) => piece));
   return kept.reduce(place, emptyBoard(frame, missing, random));
+}
+
+/** Drops the words nearest to a random point, since one large hole can be filled in more ways. */
+function withHole(toTear: number, spots: readonly Spot[], frame: Frame, random: Random): Spot[] {
+  const [holeRow, holeCol] = [random() * frame.rows, random() * frame.cols];
+  function distanceOf({ word, row, col, direction }: Spot) {
+    const [height, width] = direction === 'across' ? [1, word.length] : [word.length, 1];
+    return Math.hypot(row + height / 2 - holeRow, col + width / 2 - holeCol);
+  }
+  return spots
+    .map((spot) => ({ spot, distance: distanceOf(spot) }))
+    .sort((a, b) => b.distance - a.distance)
+    .slice(0, -toTear)
+    .map(({ spot }) => spot);
 }
 
 /** Moves a layout to a random place in the frame, and drops the words that stick out. */

@@ -24,13 +24,15 @@ export interface Spot extends PlacedWord {
   /** Its first square on that line, and the mask of all its squares. */
   start: number;
   span: number;
+  /** The mask of the squares just before it and just after it. */
+  ends: number;
   /** The line through its first letter, and which square it takes on that line and the next. */
   firstCrossLine: number;
   crossSquare: number;
   /** The masks of the rows and the columns that it lies in. */
   rows: number;
   cols: number;
-  /** Random bits, the same each time for the same piece and position. */
+  /** Random bits, the same for every word of this length in this position. */
   hash: number;
 }
 
@@ -55,11 +57,12 @@ function makeSpot(piece: Piece, line: number, start: number, key: number): Spot 
     line,
     start,
     span,
+    ends: ((span << 1) | (span >> 1)) & ~span,
     firstCrossLine: FIRST_LINE[isAcross ? 'down' : 'across'] + start,
     crossSquare,
     rows: isAcross ? 1 << crossSquare : span,
     cols: isAcross ? span : 1 << crossSquare,
-    hash: (seededRandom((key << 5) | Math.clz32(piece.bit))() * 2 ** 30) | 0,
+    hash: (seededRandom((key << 5) | piece.word.length)() * 2 ** 30) | 0,
   };
 }
 
