@@ -1,6 +1,6 @@
 import { place, type Board } from './board';
 
-/** Making a board takes about as long as carrying and ranking this many moves. */
+/** The work of making a board, counted in moves carried and ranked. */
 const BOARD_COST = 8;
 /** Enough to count the boards of a beam, or the moves of a board (20 words × 2 × 25 × 25). */
 const INDEX_BITS = 15;
@@ -32,10 +32,10 @@ export function* beamSearch(
       const { spot } = parent.moves[indexes % INDEX_RANGE];
       const hash = parent.hash ^ spot.hash;
       if (seen.has(hash)) continue;
-      seen.add(hash);
       const board = place(parent, spot);
       yield;
       if (!isViable(board)) continue;
+      seen.add(hash);
       next.push(board);
       room -= BOARD_COST + board.moves.length;
     }

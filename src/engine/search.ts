@@ -44,7 +44,7 @@ export function* search(brief: Brief, random: Random): Generator<Judged | void, 
     const frame = nextFrame(brief, leader, random);
     const isViable = viabilityIn(frame, brief);
     const freshShare = isStubborn(leader, brief) ? STUBBORN_FRESH_SHARE : 1;
-    // The very first round is a repair of nothing: its narrow beam gives a grid at once.
+    // The very first attempt is a repair of nothing: its narrow beam gives a grid at once.
     const startsAfresh = draft.length > 0 && random() < freshShare;
 
     for (let attempt = 0; attempt < ATTEMPTS_PER_ROUND; attempt++) {
